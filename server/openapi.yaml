@@ -826,6 +826,191 @@ paths:
             application/zip:
               schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Problem' }
+  /imports:
+    post:
+      operationId: uploadImport
+      tags: [Import]
+      summary: Upload a CSV or XLSX register of at most 50 MB and 500,000 rows
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/ImportUpload' }
+            example:
+              id: 3f0c1d52-8a51-4c0e-9d55-0b6f6a1f7c11
+              file: The file's bytes
+      responses:
+        '201':
+          description: The import, in the state `uploaded`. The register is unchanged.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Import' }
+        default: { $ref: '#/components/responses/Problem' }
+  /imports/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getImport
+      tags: [Import]
+      summary: Get an import's state, progress and result
+      responses:
+        '200':
+          description: The import.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Import' }
+        default: { $ref: '#/components/responses/Problem' }
+  /imports/{id}/inspection:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    post:
+      operationId: inspectImport
+      tags: [Import]
+      summary: List a file's columns and suggest a mapping
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ImportSource' }
+            example:
+              encoding: windows-1252
+      responses:
+        '200':
+          description: The columns, or the encodings to choose from when the file is not UTF-8.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportInspection' }
+        default: { $ref: '#/components/responses/Problem' }
+  /imports/{id}/dry-run:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    post:
+      operationId: previewImport
+      tags: [Import]
+      summary: Report what a mapping would change; nothing is stored
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ImportMapping' }
+            example:
+              columns: { parcelRef: [Section, Number], address: [Address] }
+      responses:
+        '200':
+          description: The report. Its counts hold only when it has no questions.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportReport' }
+        default: { $ref: '#/components/responses/Problem' }
+  /imports/{id}/rejected-rows:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    post:
+      operationId: exportRejectedRows
+      tags: [Import]
+      summary: Download the rows that a mapping rejects, each with its row number and cause
+      parameters: [{ name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ImportMapping' }
+            example:
+              columns: { parcelRef: [Section, Number], address: [Address] }
+      responses:
+        '200':
+          description: A CSV file that can be corrected and imported.
+          content:
+            text/csv:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Problem' }
+  /imports/{id}/start:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    post:
+      operationId: startImport
+      tags: [Import]
+      summary: Apply the accepted rows in the background, all or nothing
+      description: Repeating the request with the same mapping returns the import. A failed import can start again.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ImportMapping' }
+            example:
+              columns: { parcelRef: [Section, Number], address: [Address] }
+      responses:
+        '202':
+          description: The import. Poll it until its state is `done` or `failed`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Import' }
+        default: { $ref: '#/components/responses/Problem' }
+  /exports/register:
+    get:
+      operationId: exportRegister
+      tags: [Overview]
+      summary: Download the register, one row per permit, in a form that imports again unchanged
+      parameters: [{ name: format, in: query, required: true, schema: { $ref: '#/components/schemas/ExportFormat' } }]
+      responses:
+        '200':
+          description: The file.
+          content:
+            text/csv:
+              schema: { type: string, format: binary }
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Problem' }
+  /exports/documents:
+    get:
+      operationId: exportDocuments
+      tags: [Overview]
+      summary: Download the list of documents, with the filters of the overview
+      parameters:
+        - { name: format, in: query, required: true, schema: { $ref: '#/components/schemas/ExportFormat' } }
+        - { name: monthCount, in: query, description: All months when absent., schema: { $ref: '#/components/schemas/MonthCount' } }
+        - { name: zone, in: query, schema: { type: string, maxLength: 300 } }
+        - { name: officerId, in: query, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The file.
+          content:
+            text/csv:
+              schema: { type: string, format: binary }
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Problem' }
+  /overview:
+    get:
+      operationId: getOverview
+      tags: [Overview]
+      summary: Count documents by month, type, reason, zone and officer, and what needs attention
+      parameters:
+        - { name: monthCount, in: query, description: 6 when absent., schema: { $ref: '#/components/schemas/MonthCount' } }
+        - { name: zone, in: query, schema: { type: string, maxLength: 300 } }
+        - { name: officerId, in: query, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The figures.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Overview' }
+        default: { $ref: '#/components/responses/Problem' }
+  /audit-entries:
+    get:
+      operationId: listAuditEntries
+      tags: [Audit log]
+      summary: List audit entries, newest first
+      parameters:
+        - { name: propertyId, in: query, description: Includes the sites merged into it., schema: { type: string, format: uuid } }
+        - { name: officerId, in: query, schema: { type: string, format: uuid } }
+        - { name: action, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: from, in: query, description: "First day, in the organisation's time zone.", schema: { type: string, format: date } }
+        - { name: to, in: query, description: Last day., schema: { type: string, format: date } }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuditEntryList' }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   securitySchemes:
     bearerToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -1503,3 +1688,252 @@ components:
         events: { type: array, items: { $ref: '#/components/schemas/CaseEvent' } }
         photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
         permitChanges: { type: array, items: { $ref: '#/components/schemas/PermitChange' } }
+    ImportUpload:
+      type: object
+      required: [id, file]
+      properties:
+        id: { type: string, format: uuid }
+        file: { type: string, format: binary }
+    ImportState: { type: string, enum: [uploaded, running, done, failed] }
+    ImportPhase: { type: string, enum: [reading, locating, saving] }
+    ImportProgress:
+      type: object
+      required: [phase, percent]
+      properties:
+        phase: { $ref: '#/components/schemas/ImportPhase' }
+        percent: { type: integer, description: Of the whole import. }
+    Import:
+      type: object
+      required: [id, fileName, state]
+      properties:
+        id: { type: string, format: uuid }
+        fileName: { type: string }
+        state: { $ref: '#/components/schemas/ImportState' }
+        progress: { $ref: '#/components/schemas/ImportProgress' }
+        report: { $ref: '#/components/schemas/ImportReport' }
+        problem: { $ref: '#/components/schemas/Problem' }
+    ImportSource:
+      type: object
+      description: How to read the file. Each member is detected when absent, except a code page.
+      properties:
+        encoding: { type: string, maxLength: 40, description: An IANA name. UTF-8 when absent; a byte order mark overrides it., x-go-type-skip-optional-pointer: true }
+        sheet: { type: string, maxLength: 300, x-go-type-skip-optional-pointer: true }
+        headerRow: { type: integer, minimum: 1, maximum: 1000, x-go-type-skip-optional-pointer: true }
+        firstDataRow: { type: integer, minimum: 2, maximum: 1001, x-go-type-skip-optional-pointer: true }
+    ImportField:
+      type: string
+      description: '`coordinates` is latitude and longitude in one cell.'
+      enum:
+        [parcelRef, address, lat, lon, coordinates, zone, surfaceM2, progressPct, ownerName, ownerPhone, developerName, permitNo, status, issuedOn, expiresOn, authorisedSurfaceM2]
+    ImportStatus:
+      type: string
+      description: A permit status, or `none` to import the row's property without its permit.
+      enum: [granted, suspended, revoked, pending, none]
+    DateOrder: { type: string, enum: [dayFirst, monthFirst, yearFirst] }
+    DecimalSeparator: { type: string, enum: [point, comma] }
+    ImportMapping:
+      type: object
+      properties:
+        source: { $ref: '#/components/schemas/ImportSource' }
+        columns:
+          type: object
+          description: Column names by `ImportField`. Several columns of a text field are joined with spaces.
+          additionalProperties: { type: array, maxItems: 10, items: { type: string, maxLength: 400 } }
+        statuses:
+          type: object
+          description: The meaning of each value of the status column. The empty key covers new permits that have none.
+          additionalProperties: { $ref: '#/components/schemas/ImportStatus' }
+        validityMonths: { type: integer, minimum: 1, maximum: 1200, description: Gives an expiry date to a permit that has none., x-go-type-skip-optional-pointer: true }
+        dateOrder: { $ref: '#/components/schemas/DateOrder' }
+        decimalSeparator: { $ref: '#/components/schemas/DecimalSeparator' }
+        keepDistantPoints: { type: boolean, description: Import points that are far from all the others., x-go-type-skip-optional-pointer: true }
+    ImportColumn:
+      type: object
+      required: [name, samples]
+      properties:
+        name: { type: string, description: Unique within the file. }
+        samples: { type: array, items: { type: string } }
+    EncodingChoice:
+      type: object
+      required: [encoding, text]
+      properties:
+        encoding: { type: string }
+        text: { type: string, description: The file's first accented line in this encoding. }
+    ImportInspection:
+      type: object
+      description: Either `encodingChoices` or `table` is present.
+      properties:
+        encodingChoices: { type: array, items: { $ref: '#/components/schemas/EncodingChoice' } }
+        table: { $ref: '#/components/schemas/ImportTable' }
+    ImportTable:
+      type: object
+      required: [rowCount, columns, mapping]
+      properties:
+        rowCount: { type: integer }
+        sheets: { type: array, items: { type: string } }
+        columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
+        mapping: { $ref: '#/components/schemas/ImportMapping' }
+    ImportQuestionCode:
+      type: string
+      description: The member of `ImportMapping` that answers the question.
+      enum: [dateOrder, decimalSeparator, statuses, validityMonths]
+    ImportReading:
+      type: object
+      required: [answer, value]
+      properties:
+        answer: { type: string }
+        value: { type: string, description: The ISO date or the number that this answer gives. }
+    ImportQuestion:
+      type: object
+      required: [code, row, column, value, rowCount]
+      properties:
+        code: { $ref: '#/components/schemas/ImportQuestionCode' }
+        row: { type: integer, description: The first row concerned. }
+        column: { type: string }
+        value: { type: string }
+        rowCount: { type: integer }
+        readings: { type: array, items: { $ref: '#/components/schemas/ImportReading' } }
+    ImportProblemCode:
+      type: string
+      enum:
+        - value_missing
+        - value_too_long
+        - identifier_rounded
+        - too_many_cells
+        - parcel_unknown
+        - date_unreadable
+        - expiry_before_issue
+        - permit_repeated
+        - number_unreadable
+        - number_ambiguous
+        - number_out_of_range
+        - point_unreadable
+        - point_distant
+        - value_conflict
+    ImportProblem:
+      type: object
+      required: [row, code, column, value, rejectsRow]
+      properties:
+        row: { type: integer, description: The row number that a spreadsheet shows. }
+        code: { $ref: '#/components/schemas/ImportProblemCode' }
+        field: { $ref: '#/components/schemas/ImportField' }
+        column: { type: string }
+        value: { type: string }
+        earlierRow: { type: integer, description: The row that this one contradicts., x-go-type-skip-optional-pointer: true }
+        rejectsRow: { type: boolean, description: False when the row is imported without this value. }
+    ImportProblemGroup:
+      type: object
+      description: The problems with one code, field and effect.
+      required: [count, problems]
+      properties:
+        count: { type: integer }
+        problems: { type: array, description: The first 100., items: { $ref: '#/components/schemas/ImportProblem' } }
+    ImportCounts:
+      type: object
+      required: [created, updated, unchanged]
+      properties:
+        created: { type: integer }
+        updated: { type: integer }
+        unchanged: { type: integer }
+    ImportSample:
+      type: object
+      required: [row, property]
+      properties:
+        row: { type: integer }
+        property: { $ref: '#/components/schemas/PropertyFields' }
+        permit: { $ref: '#/components/schemas/PermitFields' }
+    ImportStatusValue:
+      type: object
+      required: [value, rowCount]
+      properties:
+        value: { type: string }
+        rowCount: { type: integer }
+        status: { $ref: '#/components/schemas/ImportStatus' }
+    ImportReport:
+      type: object
+      required: [questions, statusValues, acceptedRowCount, rejectedRowCount, properties, permits, geocodedCount, unpinnedCount, samples, problemGroups]
+      properties:
+        questions: { type: array, items: { $ref: '#/components/schemas/ImportQuestion' } }
+        statusValues: { type: array, items: { $ref: '#/components/schemas/ImportStatusValue' } }
+        acceptedRowCount: { type: integer }
+        rejectedRowCount: { type: integer }
+        properties: { $ref: '#/components/schemas/ImportCounts' }
+        permits: { $ref: '#/components/schemas/ImportCounts' }
+        geocodedCount: { type: integer, description: 'Properties located from their address. A dry run does not geocode.' }
+        unpinnedCount: { type: integer, description: Properties of the file that have no coordinates. }
+        samples: { type: array, items: { $ref: '#/components/schemas/ImportSample' } }
+        problemGroups: { type: array, items: { $ref: '#/components/schemas/ImportProblemGroup' } }
+    ExportFormat: { type: string, enum: [csv, xlsx] }
+    MonthCount: { type: integer, minimum: 1, maximum: 60, description: 'Calendar months, ending with the current one.' }
+    OverviewCount:
+      type: object
+      required: [key, label, count]
+      properties:
+        key: { type: string }
+        label: { type: string }
+        count: { type: integer }
+    OverviewMonth:
+      type: object
+      required: [month, countByType]
+      properties:
+        month: { type: string, example: 2027-01 }
+        countByType: { type: object, description: By `DocumentType`., additionalProperties: { type: integer } }
+    AttentionItem:
+      type: object
+      required: [count]
+      properties:
+        count: { type: integer }
+        oldestOn: { type: string, format: date }
+    Attention:
+      type: object
+      description: Over the whole organisation, whatever the filters. Refusals and flags are those of the last 30 days.
+      required: [overdueSummonses, reportsToReview, reportedSites, refusals, flaggedDocuments, unpinnedProperties]
+      properties:
+        overdueSummonses: { $ref: '#/components/schemas/AttentionItem' }
+        reportsToReview: { $ref: '#/components/schemas/AttentionItem' }
+        reportedSites: { $ref: '#/components/schemas/AttentionItem' }
+        refusals: { $ref: '#/components/schemas/AttentionItem' }
+        flaggedDocuments: { $ref: '#/components/schemas/AttentionItem' }
+        unpinnedProperties: { $ref: '#/components/schemas/AttentionItem' }
+    Overview:
+      type: object
+      required: [openCount, overdueCount, months, byType, byReason, byZone, byOfficer, zones, officers, attention]
+      properties:
+        openCount: { type: integer, description: Summonses of the period that are within their deadline. }
+        overdueCount: { type: integer }
+        complianceRate:
+          type: number
+          format: double
+          description: 'Complied or lifted, over those plus overdue, escalated and referred. From 0 to 1; absent when there are none.'
+        months: { type: array, items: { $ref: '#/components/schemas/OverviewMonth' } }
+        byType: { type: array, items: { $ref: '#/components/schemas/OverviewCount' } }
+        byReason: { type: array, items: { $ref: '#/components/schemas/OverviewCount' } }
+        byZone: { type: array, description: The key is empty for documents without a zone., items: { $ref: '#/components/schemas/OverviewCount' } }
+        byOfficer: { type: array, items: { $ref: '#/components/schemas/OverviewCount' } }
+        zones: { type: array, description: The values of the `zone` filter., items: { type: string } }
+        officers: { type: array, description: The values of the `officerId` filter., items: { $ref: '#/components/schemas/Author' } }
+        attention: { $ref: '#/components/schemas/Attention' }
+    AuditEntry:
+      type: object
+      required: [id, entityType, entityId, action, at, hash]
+      properties:
+        id: { type: string }
+        entityType: { type: string }
+        entityId: { type: string }
+        entityLabel: { type: string, description: "A document's number, a permit's number, an officer's name or an import's file name." }
+        action: { type: string }
+        at: { type: string, format: date-time }
+        officerId: { type: string, format: uuid, description: Absent for a server command or a visitor to a link. }
+        officerName: { type: string }
+        propertyId: { type: string, format: uuid }
+        address: { type: string }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lon: { $ref: '#/components/schemas/Longitude' }
+        device: { $ref: '#/components/schemas/Device' }
+        hash: { type: string }
+    AuditEntryList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AuditEntry' } }
+        nextCursor: { type: string }

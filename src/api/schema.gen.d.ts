@@ -633,6 +633,189 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/imports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload a CSV or XLSX register of at most 50 MB and 500,000 rows */
+        post: operations["uploadImport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        /** Get an import's state, progress and result */
+        get: operations["getImport"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/{id}/inspection": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** List a file's columns and suggest a mapping */
+        post: operations["inspectImport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/{id}/dry-run": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Report what a mapping would change; nothing is stored */
+        post: operations["previewImport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/{id}/rejected-rows": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Download the rows that a mapping rejects, each with its row number and cause */
+        post: operations["exportRejectedRows"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/{id}/start": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Apply the accepted rows in the background, all or nothing
+         * @description Repeating the request with the same mapping returns the import. A failed import can start again.
+         */
+        post: operations["startImport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/exports/register": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download the register, one row per permit, in a form that imports again unchanged */
+        get: operations["exportRegister"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/exports/documents": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download the list of documents, with the filters of the overview */
+        get: operations["exportDocuments"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/overview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count documents by month, type, reason, zone and officer, and what needs attention */
+        get: operations["getOverview"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/audit-entries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List audit entries, newest first */
+        get: operations["listAuditEntries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -1249,6 +1432,237 @@ export interface components {
             events: components["schemas"]["CaseEvent"][];
             photos: components["schemas"]["Photo"][];
             permitChanges: components["schemas"]["PermitChange"][];
+        };
+        ImportUpload: {
+            /** Format: uuid */
+            id: string;
+            /** Format: binary */
+            file: string;
+        };
+        /** @enum {string} */
+        ImportState: "uploaded" | "running" | "done" | "failed";
+        /** @enum {string} */
+        ImportPhase: "reading" | "locating" | "saving";
+        ImportProgress: {
+            phase: components["schemas"]["ImportPhase"];
+            /** @description Of the whole import. */
+            percent: number;
+        };
+        Import: {
+            /** Format: uuid */
+            id: string;
+            fileName: string;
+            state: components["schemas"]["ImportState"];
+            progress?: components["schemas"]["ImportProgress"];
+            report?: components["schemas"]["ImportReport"];
+            problem?: components["schemas"]["Problem"];
+        };
+        /** @description How to read the file. Each member is detected when absent, except a code page. */
+        ImportSource: {
+            /** @description An IANA name. UTF-8 when absent; a byte order mark overrides it. */
+            encoding?: string;
+            sheet?: string;
+            headerRow?: number;
+            firstDataRow?: number;
+        };
+        /**
+         * @description `coordinates` is latitude and longitude in one cell.
+         * @enum {string}
+         */
+        ImportField: "parcelRef" | "address" | "lat" | "lon" | "coordinates" | "zone" | "surfaceM2" | "progressPct" | "ownerName" | "ownerPhone" | "developerName" | "permitNo" | "status" | "issuedOn" | "expiresOn" | "authorisedSurfaceM2";
+        /**
+         * @description A permit status, or `none` to import the row's property without its permit.
+         * @enum {string}
+         */
+        ImportStatus: "granted" | "suspended" | "revoked" | "pending" | "none";
+        /** @enum {string} */
+        DateOrder: "dayFirst" | "monthFirst" | "yearFirst";
+        /** @enum {string} */
+        DecimalSeparator: "point" | "comma";
+        ImportMapping: {
+            source?: components["schemas"]["ImportSource"];
+            /** @description Column names by `ImportField`. Several columns of a text field are joined with spaces. */
+            columns?: {
+                [key: string]: string[];
+            };
+            /** @description The meaning of each value of the status column. The empty key covers new permits that have none. */
+            statuses?: {
+                [key: string]: components["schemas"]["ImportStatus"];
+            };
+            /** @description Gives an expiry date to a permit that has none. */
+            validityMonths?: number;
+            dateOrder?: components["schemas"]["DateOrder"];
+            decimalSeparator?: components["schemas"]["DecimalSeparator"];
+            /** @description Import points that are far from all the others. */
+            keepDistantPoints?: boolean;
+        };
+        ImportColumn: {
+            /** @description Unique within the file. */
+            name: string;
+            samples: string[];
+        };
+        EncodingChoice: {
+            encoding: string;
+            /** @description The file's first accented line in this encoding. */
+            text: string;
+        };
+        /** @description Either `encodingChoices` or `table` is present. */
+        ImportInspection: {
+            encodingChoices?: components["schemas"]["EncodingChoice"][];
+            table?: components["schemas"]["ImportTable"];
+        };
+        ImportTable: {
+            rowCount: number;
+            sheets?: string[];
+            columns: components["schemas"]["ImportColumn"][];
+            mapping: components["schemas"]["ImportMapping"];
+        };
+        /**
+         * @description The member of `ImportMapping` that answers the question.
+         * @enum {string}
+         */
+        ImportQuestionCode: "dateOrder" | "decimalSeparator" | "statuses" | "validityMonths";
+        ImportReading: {
+            answer: string;
+            /** @description The ISO date or the number that this answer gives. */
+            value: string;
+        };
+        ImportQuestion: {
+            code: components["schemas"]["ImportQuestionCode"];
+            /** @description The first row concerned. */
+            row: number;
+            column: string;
+            value: string;
+            rowCount: number;
+            readings?: components["schemas"]["ImportReading"][];
+        };
+        /** @enum {string} */
+        ImportProblemCode: "value_missing" | "value_too_long" | "identifier_rounded" | "too_many_cells" | "parcel_unknown" | "date_unreadable" | "expiry_before_issue" | "permit_repeated" | "number_unreadable" | "number_ambiguous" | "number_out_of_range" | "point_unreadable" | "point_distant" | "value_conflict";
+        ImportProblem: {
+            /** @description The row number that a spreadsheet shows. */
+            row: number;
+            code: components["schemas"]["ImportProblemCode"];
+            field?: components["schemas"]["ImportField"];
+            column: string;
+            value: string;
+            /** @description The row that this one contradicts. */
+            earlierRow?: number;
+            /** @description False when the row is imported without this value. */
+            rejectsRow: boolean;
+        };
+        /** @description The problems with one code, field and effect. */
+        ImportProblemGroup: {
+            count: number;
+            /** @description The first 100. */
+            problems: components["schemas"]["ImportProblem"][];
+        };
+        ImportCounts: {
+            created: number;
+            updated: number;
+            unchanged: number;
+        };
+        ImportSample: {
+            row: number;
+            property: components["schemas"]["PropertyFields"];
+            permit?: components["schemas"]["PermitFields"];
+        };
+        ImportStatusValue: {
+            value: string;
+            rowCount: number;
+            status?: components["schemas"]["ImportStatus"];
+        };
+        ImportReport: {
+            questions: components["schemas"]["ImportQuestion"][];
+            statusValues: components["schemas"]["ImportStatusValue"][];
+            acceptedRowCount: number;
+            rejectedRowCount: number;
+            properties: components["schemas"]["ImportCounts"];
+            permits: components["schemas"]["ImportCounts"];
+            /** @description Properties located from their address. A dry run does not geocode. */
+            geocodedCount: number;
+            /** @description Properties of the file that have no coordinates. */
+            unpinnedCount: number;
+            samples: components["schemas"]["ImportSample"][];
+            problemGroups: components["schemas"]["ImportProblemGroup"][];
+        };
+        /** @enum {string} */
+        ExportFormat: "csv" | "xlsx";
+        /** @description Calendar months, ending with the current one. */
+        MonthCount: number;
+        OverviewCount: {
+            key: string;
+            label: string;
+            count: number;
+        };
+        OverviewMonth: {
+            /** @example 2027-01 */
+            month: string;
+            /** @description By `DocumentType`. */
+            countByType: {
+                [key: string]: number;
+            };
+        };
+        AttentionItem: {
+            count: number;
+            /** Format: date */
+            oldestOn?: string;
+        };
+        /** @description Over the whole organisation, whatever the filters. Refusals and flags are those of the last 30 days. */
+        Attention: {
+            overdueSummonses: components["schemas"]["AttentionItem"];
+            reportsToReview: components["schemas"]["AttentionItem"];
+            reportedSites: components["schemas"]["AttentionItem"];
+            refusals: components["schemas"]["AttentionItem"];
+            flaggedDocuments: components["schemas"]["AttentionItem"];
+            unpinnedProperties: components["schemas"]["AttentionItem"];
+        };
+        Overview: {
+            /** @description Summonses of the period that are within their deadline. */
+            openCount: number;
+            overdueCount: number;
+            /**
+             * Format: double
+             * @description Complied or lifted, over those plus overdue, escalated and referred. From 0 to 1; absent when there are none.
+             */
+            complianceRate?: number;
+            months: components["schemas"]["OverviewMonth"][];
+            byType: components["schemas"]["OverviewCount"][];
+            byReason: components["schemas"]["OverviewCount"][];
+            /** @description The key is empty for documents without a zone. */
+            byZone: components["schemas"]["OverviewCount"][];
+            byOfficer: components["schemas"]["OverviewCount"][];
+            /** @description The values of the `zone` filter. */
+            zones: string[];
+            /** @description The values of the `officerId` filter. */
+            officers: components["schemas"]["Author"][];
+            attention: components["schemas"]["Attention"];
+        };
+        AuditEntry: {
+            id: string;
+            entityType: string;
+            entityId: string;
+            /** @description A document's number, a permit's number, an officer's name or an import's file name. */
+            entityLabel?: string;
+            action: string;
+            /** Format: date-time */
+            at: string;
+            /**
+             * Format: uuid
+             * @description Absent for a server command or a visitor to a link.
+             */
+            officerId?: string;
+            officerName?: string;
+            /** Format: uuid */
+            propertyId?: string;
+            address?: string;
+            lat?: components["schemas"]["Latitude"];
+            lon?: components["schemas"]["Longitude"];
+            device?: components["schemas"]["Device"];
+            hash: string;
+        };
+        AuditEntryList: {
+            items: components["schemas"]["AuditEntry"][];
+            nextCursor?: string;
         };
     };
     responses: {
@@ -2614,6 +3028,325 @@ export interface operations {
                 };
                 content: {
                     "application/zip": string;
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    uploadImport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                /**
+                 * @example {
+                 *       "id": "3f0c1d52-8a51-4c0e-9d55-0b6f6a1f7c11",
+                 *       "file": "The file's bytes"
+                 *     }
+                 */
+                "multipart/form-data": components["schemas"]["ImportUpload"];
+            };
+        };
+        responses: {
+            /** @description The import, in the state `uploaded`. The register is unchanged. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Import"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    getImport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The import. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Import"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    inspectImport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                /**
+                 * @example {
+                 *       "encoding": "windows-1252"
+                 *     }
+                 */
+                "application/json": components["schemas"]["ImportSource"];
+            };
+        };
+        responses: {
+            /** @description The columns, or the encodings to choose from when the file is not UTF-8. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportInspection"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    previewImport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                /**
+                 * @example {
+                 *       "columns": {
+                 *         "parcelRef": [
+                 *           "Section",
+                 *           "Number"
+                 *         ],
+                 *         "address": [
+                 *           "Address"
+                 *         ]
+                 *       }
+                 *     }
+                 */
+                "application/json": components["schemas"]["ImportMapping"];
+            };
+        };
+        responses: {
+            /** @description The report. Its counts hold only when it has no questions. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportReport"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    exportRejectedRows: {
+        parameters: {
+            query?: {
+                language?: components["schemas"]["Language"];
+            };
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                /**
+                 * @example {
+                 *       "columns": {
+                 *         "parcelRef": [
+                 *           "Section",
+                 *           "Number"
+                 *         ],
+                 *         "address": [
+                 *           "Address"
+                 *         ]
+                 *       }
+                 *     }
+                 */
+                "application/json": components["schemas"]["ImportMapping"];
+            };
+        };
+        responses: {
+            /** @description A CSV file that can be corrected and imported. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": string;
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    startImport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                /**
+                 * @example {
+                 *       "columns": {
+                 *         "parcelRef": [
+                 *           "Section",
+                 *           "Number"
+                 *         ],
+                 *         "address": [
+                 *           "Address"
+                 *         ]
+                 *       }
+                 *     }
+                 */
+                "application/json": components["schemas"]["ImportMapping"];
+            };
+        };
+        responses: {
+            /** @description The import. Poll it until its state is `done` or `failed`. */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Import"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    exportRegister: {
+        parameters: {
+            query: {
+                format: components["schemas"]["ExportFormat"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The file. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": string;
+                    "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet": string;
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    exportDocuments: {
+        parameters: {
+            query: {
+                format: components["schemas"]["ExportFormat"];
+                /** @description All months when absent. */
+                monthCount?: components["schemas"]["MonthCount"];
+                zone?: string;
+                officerId?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The file. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": string;
+                    "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet": string;
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    getOverview: {
+        parameters: {
+            query?: {
+                /** @description 6 when absent. */
+                monthCount?: components["schemas"]["MonthCount"];
+                zone?: string;
+                officerId?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The figures. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Overview"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    listAuditEntries: {
+        parameters: {
+            query?: {
+                /** @description Includes the sites merged into it. */
+                propertyId?: string;
+                officerId?: string;
+                action?: string;
+                /** @description First day, in the organisation's time zone. */
+                from?: string;
+                /** @description Last day. */
+                to?: string;
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+                limit?: components["parameters"]["Limit"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AuditEntryList"];
                 };
             };
             default: components["responses"]["Problem"];

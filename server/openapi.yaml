@@ -826,6 +826,64 @@ paths:
             application/zip:
               schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Problem' }
+  /geocode:
+    get:
+      operationId: geocodeAddress
+      tags: [Maps]
+      summary: Suggest addresses and streets from the imported map and the register
+      parameters:
+        - { name: q, in: query, required: true, schema: { type: string, maxLength: 300 } }
+        - { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 20, default: 5 } }
+      responses:
+        '200':
+          description: The suggestions, best first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AddressSuggestionList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /route:
+    get:
+      operationId: getRoute
+      tags: [Maps]
+      summary: Find the fastest legal car route
+      description: |
+        Fails with 409 `map_not_imported`, or with 422 `origin_outside_map`, `destination_outside_map`
+        or `no_route`.
+      parameters:
+        - { name: from, in: query, required: true, schema: { $ref: '#/components/schemas/CoordinatePair' } }
+        - { name: to, in: query, required: true, schema: { $ref: '#/components/schemas/CoordinatePair' } }
+      responses:
+        '200':
+          description: The route between the nearest points of the road network.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Route' }
+        default: { $ref: '#/components/responses/Problem' }
+  /route-plans:
+    post:
+      operationId: computeRoutePlan
+      tags: [Maps]
+      summary: Order up to 25 stops into a short drive
+      description: |
+        The server stores nothing. The drive ends at its last stop; without `origin` it starts at its first.
+        Fails with 409 `map_not_imported`, or with 422 `origin_outside_map` or `no_route`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RoutePlanInput' }
+            example:
+              origin: { lat: 43.3, lon: 5.37 }
+              stops:
+                - { id: 3f0c1d52-8a51-4c0e-9d55-0b6f6a1f7c11, lat: 43.3012, lon: 5.3745 }
+                - { id: 9b2e7c40-5d1a-4f7b-8a3c-2e6d4b8f1a90, lat: 43.2968, lon: 5.3612 }
+      responses:
+        '200':
+          description: The stops in visiting order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RoutePlan' }
+        default: { $ref: '#/components/responses/Problem' }
   /imports:
     post:
       operationId: uploadImport
@@ -1688,6 +1746,69 @@ components:
         events: { type: array, items: { $ref: '#/components/schemas/CaseEvent' } }
         photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
         permitChanges: { type: array, items: { $ref: '#/components/schemas/PermitChange' } }
+    CoordinatePair:
+      type: string
+      description: '`lat,lon` in decimal degrees.'
+      maxLength: 64
+      example: 43.3012,5.3745
+    AddressSuggestion:
+      type: object
+      required: [label, lat, lon, source, precision]
+      properties:
+        label: { type: string }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lon: { $ref: '#/components/schemas/Longitude' }
+        source: { $ref: '#/components/schemas/AddressSource' }
+        precision: { $ref: '#/components/schemas/AddressPrecision' }
+        unknownHouseNumber: { type: string, description: The house number of the query when this street lacks it. }
+        labelWithHouseNumber: { type: string, description: '`label` with `unknownHouseNumber` in it.' }
+    AddressSource:
+      type: string
+      enum: [map, register]
+      x-enum-varnames: [AddressSourceMap, AddressSourceRegister]
+    AddressPrecision:
+      type: string
+      enum: [address, street]
+      x-enum-varnames: [AddressPrecisionAddress, AddressPrecisionStreet]
+    AddressSuggestionList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AddressSuggestion' } }
+    Route:
+      type: object
+      required: [distanceMeters, durationSeconds, polyline]
+      properties:
+        distanceMeters: { type: integer }
+        durationSeconds: { type: integer }
+        polyline: { type: string, description: 'An encoded polyline, with five decimal places.' }
+        mainStreet: { type: string, description: The named street on which the route runs longest. }
+    RoutePlanInput:
+      type: object
+      required: [stops]
+      properties:
+        origin: { $ref: '#/components/schemas/Position' }
+        stops: { type: array, minItems: 1, maxItems: 25, items: { $ref: '#/components/schemas/RoutePlanStopInput' } }
+    RoutePlanStopInput:
+      type: object
+      required: [id, lat, lon]
+      properties:
+        id: { type: string, format: uuid }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lon: { $ref: '#/components/schemas/Longitude' }
+    RoutePlanStop:
+      type: object
+      description: '`leg` is the drive to this stop. Only the first stop of a plan without `origin` has none.'
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+        leg: { $ref: '#/components/schemas/Route' }
+    RoutePlan:
+      type: object
+      required: [stops, unreachableStopIds]
+      properties:
+        stops: { type: array, items: { $ref: '#/components/schemas/RoutePlanStop' } }
+        unreachableStopIds: { type: array, items: { type: string, format: uuid } }
     ImportUpload:
       type: object
       required: [id, file]

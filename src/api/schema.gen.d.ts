@@ -633,6 +633,65 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/geocode": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Suggest addresses and streets from the imported map and the register */
+        get: operations["geocodeAddress"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/route": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Find the fastest legal car route
+         * @description Fails with 409 `map_not_imported`, or with 422 `origin_outside_map`, `destination_outside_map`
+         *     or `no_route`.
+         */
+        get: operations["getRoute"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/route-plans": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Order up to 25 stops into a short drive
+         * @description The server stores nothing. The drive ends at its last stop; without `origin` it starts at its first.
+         *     Fails with 409 `map_not_imported`, or with 422 `origin_outside_map` or `no_route`.
+         */
+        post: operations["computeRoutePlan"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/imports": {
         parameters: {
             query?: never;
@@ -1432,6 +1491,57 @@ export interface components {
             events: components["schemas"]["CaseEvent"][];
             photos: components["schemas"]["Photo"][];
             permitChanges: components["schemas"]["PermitChange"][];
+        };
+        /**
+         * @description `lat,lon` in decimal degrees.
+         * @example 43.3012,5.3745
+         */
+        CoordinatePair: string;
+        AddressSuggestion: {
+            label: string;
+            lat: components["schemas"]["Latitude"];
+            lon: components["schemas"]["Longitude"];
+            source: components["schemas"]["AddressSource"];
+            precision: components["schemas"]["AddressPrecision"];
+            /** @description The house number of the query when this street lacks it. */
+            unknownHouseNumber?: string;
+            /** @description `label` with `unknownHouseNumber` in it. */
+            labelWithHouseNumber?: string;
+        };
+        /** @enum {string} */
+        AddressSource: "map" | "register";
+        /** @enum {string} */
+        AddressPrecision: "address" | "street";
+        AddressSuggestionList: {
+            items: components["schemas"]["AddressSuggestion"][];
+        };
+        Route: {
+            distanceMeters: number;
+            durationSeconds: number;
+            /** @description An encoded polyline, with five decimal places. */
+            polyline: string;
+            /** @description The named street on which the route runs longest. */
+            mainStreet?: string;
+        };
+        RoutePlanInput: {
+            origin?: components["schemas"]["Position"];
+            stops: components["schemas"]["RoutePlanStopInput"][];
+        };
+        RoutePlanStopInput: {
+            /** Format: uuid */
+            id: string;
+            lat: components["schemas"]["Latitude"];
+            lon: components["schemas"]["Longitude"];
+        };
+        /** @description `leg` is the drive to this stop. Only the first stop of a plan without `origin` has none. */
+        RoutePlanStop: {
+            /** Format: uuid */
+            id: string;
+            leg?: components["schemas"]["Route"];
+        };
+        RoutePlan: {
+            stops: components["schemas"]["RoutePlanStop"][];
+            unreachableStopIds: string[];
         };
         ImportUpload: {
             /** Format: uuid */
@@ -3028,6 +3138,99 @@ export interface operations {
                 };
                 content: {
                     "application/zip": string;
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    geocodeAddress: {
+        parameters: {
+            query: {
+                q: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The suggestions, best first. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AddressSuggestionList"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    getRoute: {
+        parameters: {
+            query: {
+                from: components["schemas"]["CoordinatePair"];
+                to: components["schemas"]["CoordinatePair"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The route between the nearest points of the road network. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Route"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    computeRoutePlan: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                /**
+                 * @example {
+                 *       "origin": {
+                 *         "lat": 43.3,
+                 *         "lon": 5.37
+                 *       },
+                 *       "stops": [
+                 *         {
+                 *           "id": "3f0c1d52-8a51-4c0e-9d55-0b6f6a1f7c11",
+                 *           "lat": 43.3012,
+                 *           "lon": 5.3745
+                 *         },
+                 *         {
+                 *           "id": "9b2e7c40-5d1a-4f7b-8a3c-2e6d4b8f1a90",
+                 *           "lat": 43.2968,
+                 *           "lon": 5.3612
+                 *         }
+                 *       ]
+                 *     }
+                 */
+                "application/json": components["schemas"]["RoutePlanInput"];
+            };
+        };
+        responses: {
+            /** @description The stops in visiting order. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RoutePlan"];
                 };
             };
             default: components["responses"]["Problem"];

@@ -1366,8 +1366,11 @@ components:
     FollowUpStatus: { type: string, enum: [open, overdue, complied, escalated, corrected, withdrawn, referred, lifted] }
     DocumentFlag:
       type: string
-      description: A fact found on receipt that a supervisor should see. A flag never refuses a document.
-      enum: [clockSkew, propertyMerged, alreadyCorrected, alreadyLifted, alreadyClosed]
+      description: |
+        A fact found on receipt that a supervisor should see. A flag never refuses a document.
+        After a restore: `numberReplaced` when `reclaimNumber` was not available, and `referenceMissing`
+        when a record or settings revision that the document names had been lost.
+      enum: [clockSkew, propertyMerged, alreadyCorrected, alreadyLifted, alreadyClosed, numberReplaced, referenceMissing]
     ComplianceVerdict: { type: string, enum: [compliant, noncompliant] }
     Sha256: { type: string, pattern: '^[0-9a-f]{64}$' }
     Snapshot:

@@ -1136,9 +1136,11 @@ export interface components {
         FollowUpStatus: "open" | "overdue" | "complied" | "escalated" | "corrected" | "withdrawn" | "referred" | "lifted";
         /**
          * @description A fact found on receipt that a supervisor should see. A flag never refuses a document.
+         *     After a restore: `numberReplaced` when `reclaimNumber` was not available, and `referenceMissing`
+         *     when a record or settings revision that the document names had been lost.
          * @enum {string}
          */
-        DocumentFlag: "clockSkew" | "propertyMerged" | "alreadyCorrected" | "alreadyLifted" | "alreadyClosed";
+        DocumentFlag: "clockSkew" | "propertyMerged" | "alreadyCorrected" | "alreadyLifted" | "alreadyClosed" | "numberReplaced" | "referenceMissing";
         /** @enum {string} */
         ComplianceVerdict: "compliant" | "noncompliant";
         Sha256: string;

@@ -128,6 +128,7 @@ func (b *builder) formatEvent(event openapi.CaseEvent, documentNumber string) st
 func (b *builder) addPhotoIndex(photos []openapi.Photo) {
 	b.addIndexHeading(fmt.Sprintf(b.messages.photos, len(photos)), len(photos))
 	for _, photo := range photos {
-		b.addIndexRow(b.formatTime(photo.AddedAt), joinPresent(photo.ID.String(), getValue(photo.Caption)), photo.Officer.FullName)
+		b.addIndexRow(b.formatTime(photo.AddedAt), photo.ID.String(), photo.Officer.FullName)
+		b.addText(getValue(photo.Caption), labelStyle)
 	}
 }

@@ -31,29 +31,23 @@ func fitImage(source *image.Image, maxWidth, maxHeight float64) *layout.ImageEle
 // addLetterhead adds the organisation's name, contact lines and logo, then the
 // title with its reference.
 func (b *builder) addLetterhead(title, reference string) error {
-	const logoColumnWidth, logoHeight = 120, 48
+	const logoWidth, logoHeight, bottomPadding = 120, 48, 9
 
 	identity := stackElements(b.newLine(b.settings.Name, brandStyle))
 	for _, contactLine := range b.settings.ContactLines {
 		identity.Add(b.newLine(contactLine, smallStyle))
 	}
-	logoCell := layout.NewDiv()
 	if b.settings.LogoURL != nil {
-		logo, err := newPNGElement(*b.settings.LogoURL, logoColumnWidth, logoHeight)
+		logo, err := newPNGElement(*b.settings.LogoURL, logoWidth, logoHeight)
 		if err != nil {
 			return fmt.Errorf("logo of settings revision %d: %w", b.settings.Revision, err)
 		}
-		logoCell.Add(logo.SetAlign(layout.AlignRight))
+		identity.SetMinHeight(logoHeight+bottomPadding).
+			AddOverlay(logo.SetAlign(layout.AlignRight), contentWidth-logoWidth, 0, logoWidth, false, 0)
 	}
-
-	letterhead := newTable(contentWidth-logoColumnWidth, logoColumnWidth)
-	row := letterhead.AddRow()
-	for _, element := range []layout.Element{identity, logoCell} {
-		addCell(row, element).
-			SetBorders(layout.CellBorders{Bottom: layout.SolidBorder(1.5, brandColor)}).
-			SetPaddingSides(layout.Padding{Bottom: 9})
-	}
-	b.pdf.Add(letterhead)
+	b.pdf.Add(identity.
+		SetBorders(layout.CellBorders{Bottom: layout.SolidBorder(1.5, brandColor)}).
+		SetPaddingAll(layout.Padding{Right: logoWidth, Bottom: bottomPadding}))
 
 	b.pdf.Add(stackElements(b.newLine(title, titleStyle), b.newLine(reference, brandStyle)).
 		SetSpaceBefore(13).

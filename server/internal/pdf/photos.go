@@ -72,7 +72,7 @@ func (b *builder) newFigure(number int, reference openapi.PhotoReference, photo 
 	title := fmt.Sprintf(b.messages.photoNumber, number)
 	figure.Add(b.newLine(joinPresent(title, b.formatPhotoOrigin(photo)), smallStyle).SetSpaceBefore(3))
 	if caption := getValue(reference.Caption); caption != "" {
-		figure.Add(b.newLine(caption, textStyle{size: 8.5, color: textColor}))
+		figure.Add(b.newLine(caption, textStyle{size: 7.5, color: textColor}))
 	}
 	figure.Add(b.newLine("SHA-256 "+reference.Sha256, textStyle{size: 5, color: secondaryColor}))
 	return figure, nil

@@ -13,12 +13,12 @@ func addCell(row *layout.Row, element layout.Element) *layout.Cell {
 	return row.AddCellElement(element).SetBorders(layout.NoBorders()).SetPadding(0)
 }
 
-// addRuledRow adds a row with a hairline below it.
+// addRuledRow adds a row with a hairline above it.
 func addRuledRow(table *layout.Table, elements ...layout.Element) {
 	row := table.AddRow()
 	for _, element := range elements {
 		addCell(row, element).
-			SetBorders(layout.CellBorders{Bottom: layout.SolidBorder(0.5, ruleColor)}).
+			SetBorders(layout.CellBorders{Top: layout.SolidBorder(0.5, ruleColor)}).
 			SetPaddingSides(layout.Padding{Top: 2.5, Right: 8, Bottom: 2.5})
 	}
 }

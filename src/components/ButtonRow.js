@@ -1,0 +1,20 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+
+/** Lays buttons out side by side, at equal widths. */
+export function ButtonRow({ children }) {
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        child => child && <View style={styles.cell}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  cell: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,73 @@
+package api
+
+import (
+	"errors"
+	"fmt"
+	"log/slog"
+	"net/http"
+	"runtime/debug"
+
+	"github.com/gin-gonic/gin"
+
+	"aplomb/server/internal/database"
+	"aplomb/server/internal/problem"
+)
+
+var (
+	errInternal         = problem.New(http.StatusInternalServerError, "internal_error", "the server failed to process the request")
+	errMalformedRequest = problem.New(http.StatusUnprocessableEntity, "malformed_request", "the request body or a parameter cannot be decoded")
+)
+
+// writeError responds with the problem that err describes. Any other error is logged and becomes a 500.
+func writeError(c *gin.Context, err error) {
+	response := convertToProblem(err)
+	if response == errInternal && c.Request.Context().Err() == nil {
+		slog.ErrorContext(c.Request.Context(), "request failed", "method", c.Request.Method, "route", c.FullPath(), "error", err)
+	}
+	if c.Writer.Written() {
+		// Closing the connection is the only way to tell the client that the body is incomplete.
+		panic(http.ErrAbortHandler)
+	}
+	if response.Status == http.StatusUnauthorized {
+		c.Header("WWW-Authenticate", "Bearer")
+	}
+	c.Header("Content-Length", "")
+	c.Header("Content-Type", "application/problem+json")
+	c.AbortWithStatusJSON(response.Status, response.ToAPI())
+}
+
+// writeDecodingError omits err from the response and the log, because it can quote the submitted values.
+func writeDecodingError(c *gin.Context, _ error) {
+	writeError(c, errMalformedRequest)
+}
+
+func convertToProblem(err error) *problem.Error {
+	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		return newBodyTooLargeProblem(sizeError.Limit)
+	}
+	if knownProblem, ok := problem.As(err); ok {
+		return knownProblem
+	}
+	if database.IsInvalidValue(err) {
+		return errMalformedRequest
+	}
+	return errInternal
+}
+
+func newBodyTooLargeProblem(maxBodyBytes int64) *problem.Error {
+	return problem.New(http.StatusRequestEntityTooLarge, "body_too_large", fmt.Sprintf("the request body exceeds the limit of %d bytes", maxBodyBytes))
+}
+
+// recoverFromPanic replaces gin.Recovery, which logs the request's query and headers.
+func recoverFromPanic(c *gin.Context) {
+	defer func() {
+		switch recovered := recover(); recovered {
+		case nil:
+		case http.ErrAbortHandler:
+			panic(recovered)
+		default:
+			writeError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+		}
+	}()
+	c.Next()
+}

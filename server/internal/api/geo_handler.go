@@ -1,0 +1,4 @@
+package api
+
+// GeoHandler serves geocoding and routing.
+type GeoHandler struct{}

@@ -1,0 +1,97 @@
+// Package api is the HTTP layer: the router, its middleware, and handlers that decode, call a service and respond.
+package api
+
+import (
+	"fmt"
+	"net/http"
+	"time"
+
+	"github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+
+	"aplomb/server/internal/openapi"
+	"aplomb/server/internal/problem"
+)
+
+// compressedRoutes are the routes whose JSON responses grow with the data.
+var compressedRoutes = map[string]bool{
+	"/changes":                true,
+	"/documents":              true,
+	"/openapi.json":           true,
+	"/properties":             true,
+	"/properties/:id/history": true,
+}
+
+// Handler implements the operations of openapi.yaml, one embedded struct per area.
+type Handler struct {
+	*CoreHandler
+	*RecordsHandler
+	*GeoHandler
+	*RegisterHandler
+	unimplementedOperations
+}
+
+type unimplementedOperations struct{ openapi.StrictServerInterface }
+
+// NewRouter returns the server's HTTP handler.
+func NewRouter(handler Handler, now func() time.Time) (http.Handler, error) {
+	operations, err := loadOperations()
+	if err != nil {
+		return nil, fmt.Errorf("load the OpenAPI document: %w", err)
+	}
+
+	gin.SetMode(gin.ReleaseMode)
+	router := gin.New()
+	router.ContextWithFallback = true
+	router.HandleMethodNotAllowed = true
+	if err := router.SetTrustedProxies(nil); err != nil {
+		return nil, err
+	}
+	router.Use(recoverFromPanic, setResponseHeaders(now), compressResponse())
+	router.NoRoute(func(c *gin.Context) { writeError(c, problem.NotFound("path", c.Request.URL.Path)) })
+	router.NoMethod(func(c *gin.Context) {
+		writeError(c, problem.New(http.StatusMethodNotAllowed, "method_not_allowed", "the path does not accept method "+c.Request.Method))
+	})
+
+	handler.registerCoreRoutes(router)
+	handler.registerPublicPages(router)
+
+	apiRoutes := router.Group("",
+		authenticateRequest(operations, handler.CoreHandler.Sessions, now),
+		validateRequest(operations, handler.recordInvalidRequest))
+	strictHandler := openapi.NewStrictHandlerWithOptions(handler, []openapi.StrictMiddlewareFunc{copyContext}, openapi.StrictGinServerOptions{
+		RequestErrorHandlerFunc:  writeDecodingError,
+		HandlerErrorFunc:         writeError,
+		ResponseErrorHandlerFunc: writeError,
+	})
+	openapi.RegisterHandlersWithOptions(apiRoutes, strictHandler, openapi.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { writeDecodingError(c, err) },
+	})
+	return router, nil
+}
+
+// copyContext gives handlers a context that is safe to pass to GORM. Gin reuses the original for the next
+// request, while database/sql can still be reading it from another goroutine.
+func copyContext(next openapi.StrictHandlerFunc, _ string) openapi.StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) {
+		return next(c.Copy(), request)
+	}
+}
+
+func setResponseHeaders(now func() time.Time) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		// The app derives its clock offset from Date, so it must be the clock that stamps records.
+		c.Header("Date", now().UTC().Format(http.TimeFormat))
+		c.Header("Cache-Control", "no-store")
+		c.Header("X-Content-Type-Options", "nosniff")
+	}
+}
+
+func compressResponse() gin.HandlerFunc {
+	compress := gzip.Gzip(gzip.DefaultCompression)
+	return func(c *gin.Context) {
+		if c.Request.Method == http.MethodGet && compressedRoutes[c.FullPath()] {
+			compress(c)
+		}
+	}
+}

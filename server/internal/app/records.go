@@ -1,0 +1,11 @@
+package app
+
+import (
+	"context"
+
+	"aplomb/server/internal/api"
+)
+
+func (a *App) newRecordsHandler(ctx context.Context) (*api.RecordsHandler, error) {
+	return &api.RecordsHandler{}, nil
+}

@@ -1756,23 +1756,22 @@ components:
       example: 43.3012,5.3745
     AddressSuggestion:
       type: object
-      required: [label, lat, lon, source, precision]
+      required: [label, address, lat, lon, source, precision]
       properties:
-        label: { type: string }
+        label: { type: string, description: 'What was found, with its locality.' }
+        address: { type: string, description: 'The text for an address field: no locality, and with `unknownHouseNumber`.' }
+        locality: { type: string }
         lat: { $ref: '#/components/schemas/Latitude' }
         lon: { $ref: '#/components/schemas/Longitude' }
         source: { $ref: '#/components/schemas/AddressSource' }
         precision: { $ref: '#/components/schemas/AddressPrecision' }
         unknownHouseNumber: { type: string, description: The house number of the query when this street lacks it. }
-        labelWithHouseNumber: { type: string, description: '`label` with `unknownHouseNumber` in it.' }
     AddressSource:
       type: string
       enum: [map, register]
-      x-enum-varnames: [AddressSourceMap, AddressSourceRegister]
     AddressPrecision:
       type: string
       enum: [address, street]
-      x-enum-varnames: [AddressPrecisionAddress, AddressPrecisionStreet]
     AddressSuggestionList:
       type: object
       required: [items]

@@ -1500,15 +1500,17 @@ export interface components {
          */
         CoordinatePair: string;
         AddressSuggestion: {
+            /** @description What was found, with its locality. */
             label: string;
+            /** @description The text for an address field: no locality, and with `unknownHouseNumber`. */
+            address: string;
+            locality?: string;
             lat: components["schemas"]["Latitude"];
             lon: components["schemas"]["Longitude"];
             source: components["schemas"]["AddressSource"];
             precision: components["schemas"]["AddressPrecision"];
             /** @description The house number of the query when this street lacks it. */
             unknownHouseNumber?: string;
-            /** @description `label` with `unknownHouseNumber` in it. */
-            labelWithHouseNumber?: string;
         };
         /** @enum {string} */
         AddressSource: "map" | "register";

@@ -87,8 +87,13 @@ paths:
       operationId: listProperties
       tags: [Properties]
       summary: List or search properties, each with its permits
+      description: |
+        Sorted by address. Merged sites appear only with `registration=merged`. `q` matches word prefixes of the
+        address and the parcel reference, ignoring case, accents, punctuation and word order.
       parameters:
         - { name: assigned, in: query, schema: { type: string, enum: [me] } }
+        - { name: officerId, in: query, description: Only properties assigned to this officer., schema: { type: string, format: uuid } }
+        - { name: zone, in: query, schema: { type: string, maxLength: 300 } }
         - { name: q, in: query, schema: { type: string, maxLength: 300 } }
         - { name: registration, in: query, schema: { $ref: '#/components/schemas/Registration' } }
         - { name: unpinned, in: query, description: Only properties without coordinates., schema: { type: boolean } }
@@ -144,6 +149,7 @@ paths:
       operationId: updateProperty
       tags: [Properties]
       summary: Replace a property's fields; on a reported site, this confirms it
+      description: An absent `assignedOfficerIds` keeps the assignments. Any other absent field is cleared.
       requestBody:
         required: true
         content:
@@ -332,6 +338,196 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ChangePage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /officers:
+    get:
+      operationId: listOfficers
+      tags: [Officers]
+      summary: List every officer, by name
+      responses:
+        '200':
+          description: The officers.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OfficerList' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: inviteOfficer
+      tags: [Officers]
+      summary: Create an officer and mail the invitation
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OfficerInput' }
+            example:
+              id: 3f0c1d52-8a51-4c0e-9d55-0b6f6a1f7c11
+              email: awa.diallo@example.org
+              fullName: Awa Diallo
+              badgeNo: S-0142
+              role: sworn
+      responses:
+        '201':
+          description: The officer.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Officer' }
+        default: { $ref: '#/components/responses/Problem' }
+  /officers/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getOfficer
+      tags: [Officers]
+      summary: Get an officer with their devices
+      responses:
+        '200':
+          description: The officer.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Officer' }
+        default: { $ref: '#/components/responses/Problem' }
+    put:
+      operationId: updateOfficer
+      tags: [Officers]
+      summary: Replace an officer's fields, which also deactivates or reactivates them
+      description: |
+        Deactivation ends the officer's sessions. A new `email` also ends them, unbinds the identity and mails a new
+        invitation. Removing the last active supervisor who has signed in gets 409 `last_supervisor`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OfficerUpdate' }
+            example:
+              revision: 1
+              email: awa.diallo@example.org
+              fullName: Awa Diallo
+              badgeNo: S-0142
+              role: sworn
+              active: true
+      responses:
+        '200':
+          description: The updated officer.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Officer' }
+        default: { $ref: '#/components/responses/Problem' }
+  /officers/{id}/invitation:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    post:
+      operationId: resendInvitation
+      tags: [Officers]
+      summary: Mail the invitation again
+      responses:
+        '204':
+          description: The mail is queued.
+        default: { $ref: '#/components/responses/Problem' }
+  /devices/{id}/revocation:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    put:
+      operationId: revokeDevice
+      tags: [Officers]
+      summary: End a device's sessions and refuse its sign-ins
+      responses:
+        '200':
+          description: The device's officer.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Officer' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: reinstateDevice
+      tags: [Officers]
+      summary: Let a revoked device sign in again
+      responses:
+        '200':
+          description: The device's officer.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Officer' }
+        default: { $ref: '#/components/responses/Problem' }
+  /assignments:
+    post:
+      operationId: changeAssignments
+      tags: [Assignments]
+      summary: Assign or unassign listed properties, or a whole zone
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AssignmentInput' }
+            example:
+              action: assign
+              officerId: 6a8d2f14-7b3e-4c59-a1d0-5e9f3c7b2d48
+              zone: UB
+      responses:
+        '200':
+          description: The number of properties that changed.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AssignmentResult' }
+        default: { $ref: '#/components/responses/Problem' }
+  /assignment-transfers:
+    post:
+      operationId: transferAssignments
+      tags: [Assignments]
+      summary: Move all of one officer's properties to another
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AssignmentTransferInput' }
+            example:
+              fromOfficerId: 6a8d2f14-7b3e-4c59-a1d0-5e9f3c7b2d48
+              toOfficerId: 9b2e7c40-5d1a-4f7b-8a3c-2e6d4b8f1a90
+      responses:
+        '200':
+          description: The number of properties that changed.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AssignmentResult' }
+        default: { $ref: '#/components/responses/Problem' }
+  /zones:
+    get:
+      operationId: listZones
+      tags: [Assignments]
+      summary: List the zones of the register, by name
+      responses:
+        '200':
+          description: The zones.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ZoneList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /settings/sample:
+    post:
+      operationId: renderSettingsSample
+      tags: [Settings]
+      summary: Render a sample document with unsaved settings; nothing is stored
+      parameters:
+        - { name: type, in: query, description: Defaults to `notice`., schema: { $ref: '#/components/schemas/DocumentType' } }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Settings' }
+            example:
+              revision: 1
+              name: City of Port-Lumière
+              contactLines: [Planning control]
+              timeZone: Europe/Paris
+              documentLanguage: en
+              reasons: [{ code: no_permit, label: Construction without a valid permit, legalReference: '' }]
+              wording:
+                warning: { requiredAction: Bring the works into compliance., appeal: Write to the office above. }
+                notice: { requiredAction: Bring the works into compliance., appeal: Write to the office above. }
+                stoppage: { requiredAction: Stop all work., appeal: Write to the office above. }
+                report: { requiredAction: '', appeal: '' }
+                compliance: { requiredAction: '', appeal: '' }
+                lifting: { requiredAction: Work may resume., appeal: '' }
+              checklistTemplates: [{ name: Completed building, items: [Footprint matches the approved plans] }]
+      responses:
+        '200': { $ref: '#/components/responses/Pdf' }
         default: { $ref: '#/components/responses/Problem' }
   /summonses:
     post:
@@ -1357,6 +1553,88 @@ components:
         nextCursor: { type: string }
         hasMore: { type: boolean }
         totalCount: { type: integer, description: 'On the first page of a download without a cursor: its item count.' }
+    OfficerFields:
+      type: object
+      required: [email, fullName, badgeNo, role]
+      properties:
+        email: { type: string, minLength: 1, maxLength: 254, pattern: '^[^@\s]+@[^@\s]+$' }
+        fullName: { type: string, minLength: 1, maxLength: 300, pattern: '\S' }
+        badgeNo: { type: string, minLength: 1, maxLength: 300, pattern: '\S' }
+        role: { $ref: '#/components/schemas/Role' }
+    OfficerInput:
+      allOf:
+        - { $ref: '#/components/schemas/OfficerFields' }
+        - { type: object, required: [id], properties: { id: { type: string, format: uuid } } }
+    OfficerUpdate:
+      allOf:
+        - { $ref: '#/components/schemas/OfficerFields' }
+        - { type: object, required: [revision, active], properties: { revision: { type: integer }, active: { type: boolean } } }
+    Officer:
+      allOf:
+        - { $ref: '#/components/schemas/OfficerInput' }
+        - type: object
+          required: [active, hasSignedIn, assignedPropertyCount, devices, revision, createdAt]
+          properties:
+            active: { type: boolean }
+            hasSignedIn: { type: boolean, description: False while the invitation is pending. }
+            lastSyncAt: { type: string, format: date-time, description: The latest among the devices. }
+            assignedPropertyCount: { type: integer }
+            devices: { type: array, items: { $ref: '#/components/schemas/OfficerDevice' } }
+            revision: { type: integer }
+            createdAt: { type: string, format: date-time }
+    OfficerDevice:
+      type: object
+      required: [id, model, systemName, systemVersion, appVersion, signedInAt]
+      properties:
+        id: { type: string, format: uuid }
+        model: { type: string }
+        systemName: { type: string }
+        systemVersion: { type: string }
+        appVersion: { type: string }
+        signedInAt: { type: string, format: date-time }
+        lastSyncAt: { type: string, format: date-time, description: When it last reached the end of the change feed. }
+        clockSkewSeconds: { type: integer, format: int64, description: "Its clock minus the server's at the last sync; present only over five minutes." }
+        revokedAt: { type: string, format: date-time }
+    OfficerList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Officer' } }
+        nextCursor: { type: string }
+    AssignmentAction: { type: string, enum: [assign, unassign] }
+    AssignmentInput:
+      type: object
+      description: Exactly one of `propertyIds` and `zone` is present.
+      required: [action, officerId]
+      properties:
+        action: { $ref: '#/components/schemas/AssignmentAction' }
+        officerId: { type: string, format: uuid }
+        propertyIds: { type: array, minItems: 1, maxItems: 1000, uniqueItems: true, items: { type: string, format: uuid } }
+        zone: { type: string, minLength: 1, maxLength: 300 }
+    AssignmentTransferInput:
+      type: object
+      required: [fromOfficerId, toOfficerId]
+      properties:
+        fromOfficerId: { type: string, format: uuid }
+        toOfficerId: { type: string, format: uuid }
+    AssignmentResult:
+      type: object
+      required: [changedCount]
+      properties:
+        changedCount: { type: integer }
+    Zone:
+      type: object
+      required: [name, propertyCount, unassignedCount]
+      properties:
+        name: { type: string }
+        propertyCount: { type: integer }
+        unassignedCount: { type: integer }
+    ZoneList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Zone' } }
+        nextCursor: { type: string }
     DocumentType: { type: string, enum: [warning, notice, stoppage, report, compliance, lifting] }
     SummonsType: { type: string, enum: [warning, notice, stoppage] }
     DocumentState:

@@ -63,7 +63,11 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** List or search properties, each with its permits */
+        /**
+         * List or search properties, each with its permits
+         * @description Sorted by address. Merged sites appear only with `registration=merged`. `q` matches word prefixes of the
+         *     address and the parcel reference, ignoring case, accents, punctuation and word order.
+         */
         get: operations["listProperties"];
         put?: never;
         /** Add a property to the register */
@@ -85,7 +89,10 @@ export interface paths {
         };
         /** Get a property with its permits */
         get: operations["getProperty"];
-        /** Replace a property's fields; on a reported site, this confirms it */
+        /**
+         * Replace a property's fields; on a reported site, this confirms it
+         * @description An absent `assignedOfficerIds` keeps the assignments. Any other absent field is cleared.
+         */
         put: operations["updateProperty"];
         post?: never;
         delete?: never;
@@ -200,6 +207,155 @@ export interface paths {
         get: operations["listChanges"];
         put?: never;
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List every officer, by name */
+        get: operations["listOfficers"];
+        put?: never;
+        /** Create an officer and mail the invitation */
+        post: operations["inviteOfficer"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officers/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        /** Get an officer with their devices */
+        get: operations["getOfficer"];
+        /**
+         * Replace an officer's fields, which also deactivates or reactivates them
+         * @description Deactivation ends the officer's sessions. A new `email` also ends them, unbinds the identity and mails a new
+         *     invitation. Removing the last active supervisor who has signed in gets 409 `last_supervisor`.
+         */
+        put: operations["updateOfficer"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officers/{id}/invitation": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mail the invitation again */
+        post: operations["resendInvitation"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/devices/{id}/revocation": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        get?: never;
+        /** End a device's sessions and refuse its sign-ins */
+        put: operations["revokeDevice"];
+        post?: never;
+        /** Let a revoked device sign in again */
+        delete: operations["reinstateDevice"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assignments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Assign or unassign listed properties, or a whole zone */
+        post: operations["changeAssignments"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assignment-transfers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Move all of one officer's properties to another */
+        post: operations["transferAssignments"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/zones": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the zones of the register, by name */
+        get: operations["listZones"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/settings/sample": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Render a sample document with unsaved settings; nothing is stored */
+        post: operations["renderSettingsSample"];
         delete?: never;
         options?: never;
         head?: never;
@@ -1123,6 +1279,89 @@ export interface components {
             /** @description On the first page of a download without a cursor: its item count. */
             totalCount?: number;
         };
+        OfficerFields: {
+            email: string;
+            fullName: string;
+            badgeNo: string;
+            role: components["schemas"]["Role"];
+        };
+        OfficerInput: components["schemas"]["OfficerFields"] & {
+            /** Format: uuid */
+            id: string;
+        };
+        OfficerUpdate: components["schemas"]["OfficerFields"] & {
+            revision: number;
+            active: boolean;
+        };
+        Officer: components["schemas"]["OfficerInput"] & {
+            active: boolean;
+            /** @description False while the invitation is pending. */
+            hasSignedIn: boolean;
+            /**
+             * Format: date-time
+             * @description The latest among the devices.
+             */
+            lastSyncAt?: string;
+            assignedPropertyCount: number;
+            devices: components["schemas"]["OfficerDevice"][];
+            revision: number;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        OfficerDevice: {
+            /** Format: uuid */
+            id: string;
+            model: string;
+            systemName: string;
+            systemVersion: string;
+            appVersion: string;
+            /** Format: date-time */
+            signedInAt: string;
+            /**
+             * Format: date-time
+             * @description When it last reached the end of the change feed.
+             */
+            lastSyncAt?: string;
+            /**
+             * Format: int64
+             * @description Its clock minus the server's at the last sync; present only over five minutes.
+             */
+            clockSkewSeconds?: number;
+            /** Format: date-time */
+            revokedAt?: string;
+        };
+        OfficerList: {
+            items: components["schemas"]["Officer"][];
+            nextCursor?: string;
+        };
+        /** @enum {string} */
+        AssignmentAction: "assign" | "unassign";
+        /** @description Exactly one of `propertyIds` and `zone` is present. */
+        AssignmentInput: {
+            action: components["schemas"]["AssignmentAction"];
+            /** Format: uuid */
+            officerId: string;
+            propertyIds?: string[];
+            zone?: string;
+        };
+        AssignmentTransferInput: {
+            /** Format: uuid */
+            fromOfficerId: string;
+            /** Format: uuid */
+            toOfficerId: string;
+        };
+        AssignmentResult: {
+            changedCount: number;
+        };
+        Zone: {
+            name: string;
+            propertyCount: number;
+            unassignedCount: number;
+        };
+        ZoneList: {
+            items: components["schemas"]["Zone"][];
+            nextCursor?: string;
+        };
         /** @enum {string} */
         DocumentType: "warning" | "notice" | "stoppage" | "report" | "compliance" | "lifting";
         /** @enum {string} */
@@ -1925,6 +2164,9 @@ export interface operations {
         parameters: {
             query?: {
                 assigned?: "me";
+                /** @description Only properties assigned to this officer. */
+                officerId?: string;
+                zone?: string;
                 q?: string;
                 registration?: components["schemas"]["Registration"];
                 /** @description Only properties without coordinates. */
@@ -2334,6 +2576,344 @@ export interface operations {
                     "application/json": components["schemas"]["ChangePage"];
                 };
             };
+            default: components["responses"]["Problem"];
+        };
+    };
+    listOfficers: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The officers. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OfficerList"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    inviteOfficer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                /**
+                 * @example {
+                 *       "id": "3f0c1d52-8a51-4c0e-9d55-0b6f6a1f7c11",
+                 *       "email": "awa.diallo@example.org",
+                 *       "fullName": "Awa Diallo",
+                 *       "badgeNo": "S-0142",
+                 *       "role": "sworn"
+                 *     }
+                 */
+                "application/json": components["schemas"]["OfficerInput"];
+            };
+        };
+        responses: {
+            /** @description The officer. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Officer"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    getOfficer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The officer. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Officer"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    updateOfficer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                /**
+                 * @example {
+                 *       "revision": 1,
+                 *       "email": "awa.diallo@example.org",
+                 *       "fullName": "Awa Diallo",
+                 *       "badgeNo": "S-0142",
+                 *       "role": "sworn",
+                 *       "active": true
+                 *     }
+                 */
+                "application/json": components["schemas"]["OfficerUpdate"];
+            };
+        };
+        responses: {
+            /** @description The updated officer. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Officer"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    resendInvitation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The mail is queued. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    revokeDevice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The device's officer. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Officer"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    reinstateDevice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The device's officer. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Officer"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    changeAssignments: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                /**
+                 * @example {
+                 *       "action": "assign",
+                 *       "officerId": "6a8d2f14-7b3e-4c59-a1d0-5e9f3c7b2d48",
+                 *       "zone": "UB"
+                 *     }
+                 */
+                "application/json": components["schemas"]["AssignmentInput"];
+            };
+        };
+        responses: {
+            /** @description The number of properties that changed. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AssignmentResult"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    transferAssignments: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                /**
+                 * @example {
+                 *       "fromOfficerId": "6a8d2f14-7b3e-4c59-a1d0-5e9f3c7b2d48",
+                 *       "toOfficerId": "9b2e7c40-5d1a-4f7b-8a3c-2e6d4b8f1a90"
+                 *     }
+                 */
+                "application/json": components["schemas"]["AssignmentTransferInput"];
+            };
+        };
+        responses: {
+            /** @description The number of properties that changed. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AssignmentResult"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    listZones: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The zones. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ZoneList"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    renderSettingsSample: {
+        parameters: {
+            query?: {
+                /** @description Defaults to `notice`. */
+                type?: components["schemas"]["DocumentType"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                /**
+                 * @example {
+                 *       "revision": 1,
+                 *       "name": "City of Port-Lumière",
+                 *       "contactLines": [
+                 *         "Planning control"
+                 *       ],
+                 *       "timeZone": "Europe/Paris",
+                 *       "documentLanguage": "en",
+                 *       "reasons": [
+                 *         {
+                 *           "code": "no_permit",
+                 *           "label": "Construction without a valid permit",
+                 *           "legalReference": ""
+                 *         }
+                 *       ],
+                 *       "wording": {
+                 *         "warning": {
+                 *           "requiredAction": "Bring the works into compliance.",
+                 *           "appeal": "Write to the office above."
+                 *         },
+                 *         "notice": {
+                 *           "requiredAction": "Bring the works into compliance.",
+                 *           "appeal": "Write to the office above."
+                 *         },
+                 *         "stoppage": {
+                 *           "requiredAction": "Stop all work.",
+                 *           "appeal": "Write to the office above."
+                 *         },
+                 *         "report": {
+                 *           "requiredAction": "",
+                 *           "appeal": ""
+                 *         },
+                 *         "compliance": {
+                 *           "requiredAction": "",
+                 *           "appeal": ""
+                 *         },
+                 *         "lifting": {
+                 *           "requiredAction": "Work may resume.",
+                 *           "appeal": ""
+                 *         }
+                 *       },
+                 *       "checklistTemplates": [
+                 *         {
+                 *           "name": "Completed building",
+                 *           "items": [
+                 *             "Footprint matches the approved plans"
+                 *           ]
+                 *         }
+                 *       ]
+                 *     }
+                 */
+                "application/json": components["schemas"]["Settings"];
+            };
+        };
+        responses: {
+            200: components["responses"]["Pdf"];
             default: components["responses"]["Problem"];
         };
     };

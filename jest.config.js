@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   '@reduxjs',
   '@rneui',
   '@shopify',
+  'exifreader',
   'geolib',
   'immer',
   'react-native[^/]*',

@@ -1,0 +1,48 @@
+export const SUMMONS_TYPES = ['warning', 'notice', 'stoppage'];
+
+const SUMMONS_TRAITS = {
+  permission: 'issueSummons',
+  photoOwnerType: 'summons',
+  formRoute: 'SummonsForm',
+};
+
+const TRAITS_BY_TYPE = {
+  warning: SUMMONS_TRAITS,
+  notice: SUMMONS_TRAITS,
+  stoppage: { ...SUMMONS_TRAITS, permission: 'issueStoppage' },
+  report: {
+    permission: 'signReport',
+    photoOwnerType: 'report',
+    formRoute: 'ReportForm',
+  },
+  compliance: {
+    permission: 'submitCompliance',
+    photoOwnerType: 'compliance',
+    formRoute: 'ComplianceForm',
+  },
+  lifting: {
+    permission: 'issueStoppage',
+    photoOwnerType: 'lifting',
+    formRoute: 'LiftingForm',
+  },
+};
+
+export function isSummons(type) {
+  return SUMMONS_TYPES.includes(type);
+}
+
+export function getIssuePermission(type) {
+  return TRAITS_BY_TYPE[type].permission;
+}
+
+export function getPhotoOwnerType(type) {
+  return TRAITS_BY_TYPE[type].photoOwnerType;
+}
+
+export function getFormRoute(type) {
+  return TRAITS_BY_TYPE[type].formRoute;
+}
+
+export function getDisplayNumber(document) {
+  return document.number ?? document.provisionalNumber;
+}

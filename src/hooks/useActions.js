@@ -1,0 +1,5 @@
+import { useWorkspace } from './useWorkspace';
+
+export function useActions() {
+  return useWorkspace().actions;
+}

@@ -1,0 +1,5 @@
+import { useSelector } from 'react-redux';
+
+export function useDraft(id) {
+  return useSelector(state => state.drafts.find(draft => draft.id === id));
+}

@@ -1,0 +1,5 @@
+import { useSelector } from 'react-redux';
+
+export function useDrafts() {
+  return useSelector(state => state.drafts);
+}

@@ -1,0 +1,44 @@
+import { fetchDocument } from '../api/documents';
+import { fetchProperty } from '../api/properties';
+import { markHistoryOpened } from '../storage/caseHistories';
+import { resolveMergedIds, saveProperties } from '../storage/properties';
+import { saveRecords } from '../storage/records';
+
+function ignoreNotFound(error) {
+  if (error.status !== 404) {
+    throw error;
+  }
+}
+
+/** Caches single records on demand, ahead of the change feed or outside it. */
+export function createCache(
+  { database, client, clock, officerId, observer },
+  engine,
+) {
+  async function saveProperty(property) {
+    await saveProperties(database, [property], officerId);
+    observer.dataChanged(['Property']);
+  }
+
+  return {
+    saveProperty,
+
+    async downloadProperty(id) {
+      await fetchProperty(client, id).then(saveProperty, ignoreNotFound);
+    },
+
+    async downloadDocument(id) {
+      await fetchDocument(client, id).then(
+        document => saveRecords(database, 'document', [document]),
+        ignoreNotFound,
+      );
+    },
+
+    /** Keeps the property's history current from now on. A full disk must not prevent reading it. */
+    async watchHistory(propertyId) {
+      const [caseId] = await resolveMergedIds(database, [propertyId]);
+      await markHistoryOpened(database, caseId, clock.now()).catch(() => {});
+      engine.downloadHistories();
+    },
+  };
+}

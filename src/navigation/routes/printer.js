@@ -1,1 +1,3 @@
-export const printerRoutes = [];
+import { PrinterScreen } from '../../screens/printer/PrinterScreen';
+
+export const printerRoutes = [{ name: 'Printer', component: PrinterScreen }];

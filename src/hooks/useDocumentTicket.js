@@ -1,0 +1,78 @@
+import { useMemo } from 'react';
+import { addDays } from '../domain/deadline';
+import { getDisplayNumber } from '../domain/documentTypes';
+import { createDocumentTicket } from '../printing/documentTicket';
+import {
+  useCaseHistoryQuery,
+  useSettingsRevisionQuery,
+} from '../store/localQueries';
+import { useProfile } from './useProfile';
+import { useServices } from './useServices';
+import { useToday } from './useToday';
+
+function completeDraft(draft, profile, today) {
+  const dueOn = draft.deadlineDays && addDays(today, draft.deadlineDays);
+  return { officer: profile, dueOn, ...draft };
+}
+
+function hasBeenPrinted(document, history) {
+  return (
+    document.state === 'printed' ||
+    history.events.some(
+      event => event.type === 'printed' && event.documentId === document.id,
+    )
+  );
+}
+
+/**
+ * Returns `{ticket, isLoading, refetch}`. After loading, `ticket` is still undefined if the phone
+ * lacks the settings revision that the document was issued under: no other may take its place.
+ *
+ * @param {boolean} [options.isDraft]
+ * @param {boolean} [options.shouldMarkCopy] Adds the COPY mark if the document has been printed.
+ */
+export function useDocumentTicket(document, { isDraft, shouldMarkCopy }) {
+  const { serverUrl } = useServices();
+  const profile = useProfile();
+  const today = useToday();
+  const settingsQuery = useSettingsRevisionQuery(
+    document.snapshot.settingsRevision,
+  );
+  const historyQuery = useCaseHistoryQuery(document.propertyId);
+  const settings = settingsQuery.currentData;
+  const history = historyQuery.currentData;
+
+  const ticket = useMemo(() => {
+    if (!settings || !history) {
+      return undefined;
+    }
+    return createDocumentTicket({
+      document: isDraft ? completeDraft(document, profile, today) : document,
+      settings,
+      relatedNumbers: Object.fromEntries(
+        history.documents.map(other => [other.id, getDisplayNumber(other)]),
+      ),
+      serverUrl,
+      isDraft,
+      isCopy: shouldMarkCopy && hasBeenPrinted(document, history),
+    });
+  }, [
+    document,
+    history,
+    isDraft,
+    profile,
+    serverUrl,
+    settings,
+    shouldMarkCopy,
+    today,
+  ]);
+
+  return {
+    ticket,
+    isLoading: !ticket && (settingsQuery.isFetching || historyQuery.isFetching),
+    refetch() {
+      settingsQuery.refetch();
+      historyQuery.refetch();
+    },
+  };
+}

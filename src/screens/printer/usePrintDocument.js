@@ -1,0 +1,96 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast, useSheets } from '../../components';
+import { createId } from '../../domain/id';
+import { useActions } from '../../hooks/useActions';
+import { useDocumentTicket } from '../../hooks/useDocumentTicket';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useServices } from '../../hooks/useServices';
+import { printTicket } from '../../printing/printTicket';
+import { usePrinterOperation } from './usePrinterOperation';
+
+/**
+ * Returns `{printDocument, isPrinting}` for an issued document. A print is recorded only once the
+ * printer has taken all of it. With no default printer, it opens the Printer screen, which
+ * comes back with the route param `isPrintRequested`.
+ */
+export function usePrintDocument(document) {
+  const { t } = useTranslation('printer');
+  const navigation = useNavigation();
+  const route = useRoute();
+  const services = useServices();
+  const sheets = useSheets();
+  const actions = useActions();
+  const { printer } = usePreferences().preferences;
+  const { runOperation, isRunning } = usePrinterOperation();
+  const { ticket, isLoading } = useDocumentTicket(document, {
+    shouldMarkCopy: true,
+  });
+
+  // The final number can arrive while the failure sheet is open; Retry prints it.
+  const ticketRef = useRef(ticket);
+  useEffect(() => {
+    ticketRef.current = ticket;
+  }, [ticket]);
+
+  function choosePrinter() {
+    navigation.navigate('Printer', { returnRouteName: route.name });
+  }
+
+  async function recordPrint(eventId) {
+    try {
+      await actions.recordDocumentEvent({
+        id: eventId,
+        type: 'printed',
+        propertyId: document.propertyId,
+        documentId: document.id,
+      });
+      showToast(t('printed', { name: printer.name }));
+    } catch (error) {
+      const shouldRetry = await sheets.showFailure({
+        title: t('notRecordedTitle'),
+        error,
+        message: t('notRecordedMessage'),
+        canRetry: true,
+      });
+      if (shouldRetry) {
+        await recordPrint(eventId);
+      }
+    }
+  }
+
+  async function printDocument() {
+    if (!ticket) {
+      await sheets.showFailure({
+        title: t('ticketUnavailableTitle'),
+        message: t('ticketUnavailableMessage'),
+      });
+    } else if (!printer) {
+      choosePrinter();
+    } else {
+      const isPrinted = await runOperation({
+        printerName: printer.name,
+        operation: () => printTicket(ticketRef.current, printer, services),
+        keptMessage: t('documentKept'),
+        onChooseAnother: choosePrinter,
+      });
+      if (isPrinted) {
+        await recordPrint(createId());
+      }
+    }
+  }
+
+  const isPrintRequested = route.params?.isPrintRequested;
+  const handlePrintRequest = useEffectEvent(() => {
+    navigation.setParams({ isPrintRequested: false });
+    printDocument();
+  });
+  useEffect(() => {
+    if (isPrintRequested) {
+      handlePrintRequest();
+    }
+  }, [isPrintRequested]);
+
+  return { printDocument, isPrinting: isRunning || isLoading };
+}

@@ -1,14 +1,5 @@
 -- +goose Up
 
--- +goose StatementBegin
-CREATE FUNCTION reject_record_change() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  RAISE EXCEPTION '% on % is not allowed: recorded data is immutable', TG_OP, TG_TABLE_NAME
-    USING ERRCODE = 'restrict_violation';
-END
-$$;
--- +goose StatementEnd
-
 -- The two casts below depend on session settings only for input that is not RFC 3339. Record
 -- content is always RFC 3339, so they are immutable here and can feed generated columns.
 -- +goose StatementBegin
@@ -52,12 +43,12 @@ CREATE INDEX audit_entries_officer_id_idx ON audit_entries (officer_id, at, id);
 CREATE INDEX audit_entries_at_idx ON audit_entries (at, id);
 
 CREATE TRIGGER audit_entries_immutable BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_entries
-  FOR EACH STATEMENT EXECUTE FUNCTION reject_record_change();
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_statement();
 CREATE TRIGGER audit_chains_undeletable BEFORE DELETE OR TRUNCATE ON audit_chains
-  FOR EACH STATEMENT EXECUTE FUNCTION reject_record_change();
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_statement();
 CREATE TRIGGER audit_chains_forward_only BEFORE UPDATE ON audit_chains FOR EACH ROW
   WHEN (NEW.id <> OLD.id OR NEW.entry_count <> OLD.entry_count + 1)
-  EXECUTE FUNCTION reject_record_change();
+  EXECUTE FUNCTION reject_statement();
 
 -- Links entry to the head of its chain. It is a function so that the statement that numbers a
 -- document can also audit it.

@@ -950,6 +950,7 @@ paths:
       operationId: uploadPhoto
       tags: [Photos]
       summary: Upload a JPEG of at most 10 MB and 25 megapixels
+      x-max-body-bytes: 10551296
       requestBody:
         required: true
         content:

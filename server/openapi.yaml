@@ -1086,6 +1086,7 @@ paths:
       operationId: uploadImport
       tags: [Import]
       summary: Upload a CSV or XLSX register of at most 50 MB and 500,000 rows
+      x-max-body-bytes: 52494336
       requestBody:
         required: true
         content:
@@ -1254,6 +1255,7 @@ paths:
       parameters:
         - { name: propertyId, in: query, description: Includes the sites merged into it., schema: { type: string, format: uuid } }
         - { name: officerId, in: query, schema: { type: string, format: uuid } }
+        - { name: entityType, in: query, schema: { type: string, maxLength: 100 } }
         - { name: action, in: query, schema: { type: string, maxLength: 100 } }
         - { name: from, in: query, description: "First day, in the organisation's time zone.", schema: { type: string, format: date } }
         - { name: to, in: query, description: Last day., schema: { type: string, format: date } }
@@ -2299,21 +2301,19 @@ components:
         unpinnedProperties: { $ref: '#/components/schemas/AttentionItem' }
     Overview:
       type: object
-      required: [openCount, overdueCount, months, byType, byReason, byZone, byOfficer, zones, officers, attention]
+      required: [openCount, overdueCount, months, byType, byReason, byZone, byOfficer, attention]
       properties:
-        openCount: { type: integer, description: Summonses of the period that are within their deadline. }
+        openCount: { type: integer, description: 'Summonses that are within their deadline today, whenever issued.' }
         overdueCount: { type: integer }
         complianceRate:
           type: number
           format: double
-          description: 'Complied or lifted, over those plus overdue, escalated and referred. From 0 to 1; absent when there are none.'
+          description: "Of the period's summonses: complied or lifted, over those plus overdue, escalated and referred. From 0 to 1; absent when there are none."
         months: { type: array, items: { $ref: '#/components/schemas/OverviewMonth' } }
         byType: { type: array, items: { $ref: '#/components/schemas/OverviewCount' } }
         byReason: { type: array, items: { $ref: '#/components/schemas/OverviewCount' } }
         byZone: { type: array, description: The key is empty for documents without a zone., items: { $ref: '#/components/schemas/OverviewCount' } }
         byOfficer: { type: array, items: { $ref: '#/components/schemas/OverviewCount' } }
-        zones: { type: array, description: The values of the `zone` filter., items: { type: string } }
-        officers: { type: array, description: The values of the `officerId` filter., items: { $ref: '#/components/schemas/Author' } }
         attention: { $ref: '#/components/schemas/Attention' }
     AuditEntry:
       type: object

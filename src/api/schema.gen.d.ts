@@ -1970,12 +1970,12 @@ export interface components {
             unpinnedProperties: components["schemas"]["AttentionItem"];
         };
         Overview: {
-            /** @description Summonses of the period that are within their deadline. */
+            /** @description Summonses that are within their deadline today, whenever issued. */
             openCount: number;
             overdueCount: number;
             /**
              * Format: double
-             * @description Complied or lifted, over those plus overdue, escalated and referred. From 0 to 1; absent when there are none.
+             * @description Of the period's summonses: complied or lifted, over those plus overdue, escalated and referred. From 0 to 1; absent when there are none.
              */
             complianceRate?: number;
             months: components["schemas"]["OverviewMonth"][];
@@ -1984,10 +1984,6 @@ export interface components {
             /** @description The key is empty for documents without a zone. */
             byZone: components["schemas"]["OverviewCount"][];
             byOfficer: components["schemas"]["OverviewCount"][];
-            /** @description The values of the `zone` filter. */
-            zones: string[];
-            /** @description The values of the `officerId` filter. */
-            officers: components["schemas"]["Author"][];
             attention: components["schemas"]["Attention"];
         };
         AuditEntry: {
@@ -4112,6 +4108,7 @@ export interface operations {
                 /** @description Includes the sites merged into it. */
                 propertyId?: string;
                 officerId?: string;
+                entityType?: string;
                 action?: string;
                 /** @description First day, in the organisation's time zone. */
                 from?: string;

@@ -2122,8 +2122,8 @@ components:
       properties:
         encoding: { type: string, maxLength: 40, description: An IANA name. UTF-8 when absent; a byte order mark overrides it., x-go-type-skip-optional-pointer: true }
         sheet: { type: string, maxLength: 300, x-go-type-skip-optional-pointer: true }
-        headerRow: { type: integer, minimum: 1, maximum: 1000, x-go-type-skip-optional-pointer: true }
-        firstDataRow: { type: integer, minimum: 2, maximum: 1001, x-go-type-skip-optional-pointer: true }
+        headerRow: { type: integer, minimum: 1, maximum: 1048576, x-go-type-skip-optional-pointer: true }
+        firstDataRow: { type: integer, minimum: 2, maximum: 1048576, x-go-type-skip-optional-pointer: true }
     ImportField:
       type: string
       description: '`coordinates` is latitude and longitude in one cell.'

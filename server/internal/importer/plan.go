@@ -1,0 +1,193 @@
+package importer
+
+import (
+	"cmp"
+
+	"github.com/google/uuid"
+
+	"aplomb/server/internal/openapi"
+	"aplomb/server/internal/property"
+	"aplomb/server/internal/table"
+)
+
+const sampleCount = 5
+
+// plannedProperty is what the accepted rows say about one parcel.
+type plannedProperty struct {
+	id uuid.UUID
+	// stored is nil for a parcel that the register lacks.
+	stored   *property.Property
+	fields   openapi.PropertyFields
+	firstRow int
+}
+
+// plannedPermit is a permit with its stored values filled in where the file has none.
+type plannedPermit struct {
+	id, propertyID uuid.UUID
+	stored         *property.Permit
+	fields         openapi.PermitFields
+	firstRow       int
+}
+
+// plan compares a file with the register. It writes nothing.
+type plan struct {
+	*findings
+	stored        storedRecords
+	statusValues  []openapi.ImportStatusValue
+	properties    []*plannedProperty
+	permits       []*plannedPermit
+	samples       []openapi.ImportSample
+	geocodedCount int
+
+	propertiesByParcel map[string]*plannedProperty
+	permitsByKey       map[permitKey]*plannedPermit
+}
+
+func buildPlan(findings *findings, records []record, stored storedRecords) *plan {
+	plan := &plan{
+		findings:           findings,
+		stored:             stored,
+		samples:            []openapi.ImportSample{},
+		propertiesByParcel: make(map[string]*plannedProperty, len(records)),
+		permitsByKey:       map[permitKey]*plannedPermit{},
+	}
+	// A property's address can be on any of its rows, so the rows that have one go first.
+	for _, hasAddress := range []bool{true, false} {
+		for _, record := range records {
+			if (record.property.Address != "") == hasAddress {
+				plan.addRecord(record)
+			}
+		}
+	}
+	return plan
+}
+
+// addRecord adds all of a record or, when it rejects the row, none of it.
+func (plan *plan) addRecord(record record) {
+	rowNumber := plan.file.Rows[record.rowIndex].Number
+	planned, isPlanned := plan.propertiesByParcel[record.property.ParcelRef]
+	if !isPlanned {
+		planned = &plannedProperty{stored: plan.stored.properties[record.property.ParcelRef], fields: record.property, firstRow: rowNumber}
+		switch {
+		case planned.stored != nil:
+			planned.id = planned.stored.ID
+		case record.property.Address != "":
+			planned.id = newID()
+		case plan.file.has(openapi.ImportFieldAddress):
+			plan.reject(record.rowIndex, openapi.ImportFieldAddress, openapi.ImportProblemCodeValueMissing)
+			return
+		default:
+			plan.reject(record.rowIndex, openapi.ImportFieldParcelRef, openapi.ImportProblemCodeParcelUnknown)
+			return
+		}
+	}
+
+	permit := plan.addPermit(record, planned.id)
+	if plan.isRejected(record.rowIndex) {
+		return
+	}
+	if isPlanned {
+		plan.mergeProperty(planned, record)
+	} else {
+		plan.propertiesByParcel[record.property.ParcelRef] = planned
+		plan.properties = append(plan.properties, planned)
+	}
+	if len(plan.samples) < sampleCount {
+		if record.property.Address == "" && planned.stored != nil {
+			record.property.Address = planned.stored.Address
+		}
+		plan.samples = append(plan.samples, openapi.ImportSample{Row: rowNumber, Property: record.property, Permit: permit})
+	}
+}
+
+// mergeProperty keeps a parcel's first values, fills its blanks from a later row, and reports the
+// first value on which that row differs.
+func (plan *plan) mergeProperty(planned *plannedProperty, record record) {
+	var conflict openapi.ImportField
+	note := func(field openapi.ImportField, isConflict bool) {
+		if isConflict {
+			conflict = cmp.Or(conflict, field)
+		}
+	}
+	first, later := &planned.fields, record.property
+	note(openapi.ImportFieldAddress, later.Address != "" && later.Address != first.Address)
+	note(openapi.ImportFieldOwnerName, fillBlank(&first.OwnerName, later.OwnerName))
+	note(openapi.ImportFieldOwnerPhone, fillBlank(&first.OwnerPhone, later.OwnerPhone))
+	note(openapi.ImportFieldDeveloperName, fillBlank(&first.DeveloperName, later.DeveloperName))
+	note(openapi.ImportFieldZone, fillBlank(&first.Zone, later.Zone))
+	note(openapi.ImportFieldSurfaceM2, fillBlank(&first.SurfaceM2, later.SurfaceM2))
+	note(openapi.ImportFieldProgressPct, fillBlank(&first.ProgressPct, later.ProgressPct))
+	note(plan.file.getPointField(), fillBlank(&first.Lat, later.Lat))
+	note(plan.file.getPointField(), fillBlank(&first.Lon, later.Lon))
+	if conflict != "" {
+		problem := plan.newProblem(record.rowIndex, conflict, openapi.ImportProblemCodeValueConflict)
+		problem.EarlierRow = planned.firstRow
+		plan.add(problem)
+	}
+}
+
+func fillBlank[Value comparable](target **Value, value *Value) (isConflict bool) {
+	*target = cmp.Or(*target, value)
+	return isNewValue(value, *target)
+}
+
+// isNewValue is false for a value that the file lacks: a blank cell erases nothing.
+func isNewValue[Value comparable](value, stored *Value) bool {
+	return value != nil && !isEqual(value, stored)
+}
+
+// isNewText ignores the white space that reading a cell changes.
+func isNewText(text, stored *string) bool {
+	return text != nil && *text != "" && (stored == nil || *text != table.CleanText(*stored))
+}
+
+func (planned *plannedProperty) isUpdated() bool {
+	fields, stored := planned.fields, planned.stored
+	return stored != nil && (isNewText(&fields.Address, &stored.Address) || isNewText(fields.Zone, stored.Zone) ||
+		isNewText(fields.OwnerName, stored.OwnerName) || isNewText(fields.OwnerPhone, stored.OwnerPhone) ||
+		isNewText(fields.DeveloperName, stored.DeveloperName) ||
+		isNewValue(fields.Lat, stored.Lat) || isNewValue(fields.Lon, stored.Lon) ||
+		isNewValue(fields.SurfaceM2, stored.SurfaceM2) || isNewValue(fields.ProgressPct, stored.ProgressPct))
+}
+
+func (planned *plannedProperty) isPinned() bool {
+	return planned.fields.Lat != nil || planned.stored != nil && planned.stored.Lat != nil
+}
+
+// newID returns time-ordered IDs, which keep a bulk insert at the end of each index.
+func newID() uuid.UUID {
+	return uuid.Must(uuid.NewV7())
+}
+
+func (plan *plan) buildReport() openapi.ImportReport {
+	report := openapi.ImportReport{
+		Questions:        plan.questions,
+		StatusValues:     plan.statusValues,
+		AcceptedRowCount: len(plan.file.Rows) - len(plan.rejections),
+		RejectedRowCount: len(plan.rejections),
+		GeocodedCount:    plan.geocodedCount,
+		Samples:          plan.samples,
+		ProblemGroups:    plan.groupProblems(),
+	}
+	for _, planned := range plan.properties {
+		countChange(&report.Properties, planned.stored == nil, planned.isUpdated())
+		if !planned.isPinned() {
+			report.UnpinnedCount++
+		}
+	}
+	for _, planned := range plan.permits {
+		countChange(&report.Permits, planned.stored == nil, planned.isUpdated())
+	}
+	return report
+}
+
+func countChange(counts *openapi.ImportCounts, isCreated, isUpdated bool) {
+	switch {
+	case isCreated:
+		counts.Created++
+	case isUpdated:
+		counts.Updated++
+	default:
+		counts.Unchanged++
+	}
+}

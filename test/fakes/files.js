@@ -1,0 +1,91 @@
+import { createHash } from 'node:crypto';
+
+function createFileError(code, path) {
+  return Object.assign(new Error(`${code}: ${path}`), { code });
+}
+
+/** The `files` service in memory. `disk.files` maps a path to `{bytes, modifiedAt}`. */
+export function createFakeFileService(disk, { clock, network }) {
+  function resolvePath(path) {
+    disk.beforeRead();
+    if (path.startsWith('/') || path.includes('://')) {
+      throw new Error(`${path} is not relative to the app's directory`);
+    }
+    return path;
+  }
+
+  function read(path) {
+    const file = disk.files.get(resolvePath(path));
+    if (!file) {
+      throw createFileError('not_found', path);
+    }
+    return file.bytes;
+  }
+
+  /** A write that fails leaves the first half of the bytes, as a real one can. */
+  function write(path, bytes) {
+    const modifiedAt = clock.now();
+    disk.files.set(resolvePath(path), {
+      bytes: bytes.slice(0, bytes.length / 2),
+      modifiedAt,
+    });
+    disk.beforeWrite();
+    disk.files.set(path, { bytes, modifiedAt });
+  }
+
+  function listPaths(directory) {
+    return [...disk.files.keys()].filter(path =>
+      path.startsWith(`${directory}/`),
+    );
+  }
+
+  return {
+    readText: async path =>
+      new TextDecoder('utf-8', { fatal: true }).decode(read(path)),
+    writeText: async (path, text) =>
+      write(path, new TextEncoder().encode(text)),
+    readBytes: async path => read(path),
+    writeBytes: async (path, bytes) => write(path, bytes),
+    exists: async path => disk.files.has(resolvePath(path)),
+    hash: async path => createHash('sha256').update(read(path)).digest('hex'),
+    getUri: async path => `file://${disk.rootDirectory}/${resolvePath(path)}`,
+    createUploadPart: async (path, { name, mimeType }) =>
+      new File([read(path)], name, { type: mimeType }),
+    importFile: async (uri, path) => write(path, disk.externalFiles.get(uri)),
+
+    async list(directory) {
+      return listPaths(resolvePath(directory)).map(path => {
+        const { bytes, modifiedAt } = disk.files.get(path);
+        return {
+          name: path.slice(directory.length + 1),
+          size: bytes.length,
+          modifiedAt,
+        };
+      });
+    },
+
+    async move(fromPath, toPath) {
+      read(fromPath);
+      if (disk.files.has(resolvePath(toPath))) {
+        throw new Error(`${toPath} exists`);
+      }
+      disk.files.set(toPath, disk.files.get(fromPath));
+      disk.files.delete(fromPath);
+    },
+
+    async remove(path) {
+      [resolvePath(path), ...listPaths(path)].forEach(filePath =>
+        disk.files.delete(filePath),
+      );
+    },
+
+    async download({ url, path, ...init }) {
+      const response = await network.fetch(new Request(url, init));
+      write(path, new Uint8Array(await response.arrayBuffer()));
+      return {
+        status: response.status,
+        contentType: response.headers.get('Content-Type'),
+      };
+    },
+  };
+}

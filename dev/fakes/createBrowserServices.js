@@ -1,5 +1,9 @@
 import { version } from '../../package.json';
-import { getState, subscribe, updateState } from '../preview/public/deviceState.mjs';
+import {
+  getState,
+  subscribe,
+  updateState,
+} from '../preview/public/deviceState.mjs';
 import { createFakePrinter } from '../printer/fakePrinter';
 import { clock } from './clock';
 import { createDatabaseService } from './database';
@@ -19,12 +23,20 @@ import { FakePdf } from './views/FakePdf';
 import { FakeSignaturePad } from './views/FakeSignaturePad';
 
 const device = {
-  getInfo: async () => ({ id: 'browser-preview', model: 'Browser preview', systemName: 'Web', systemVersion: '1', appVersion: version }),
+  getInfo: async () => ({
+    id: 'browser-preview',
+    model: 'Browser preview',
+    systemName: 'Web',
+    systemVersion: '1',
+    appVersion: version,
+  }),
   getLanguage: () => navigator.language,
 };
 
 function selectPrinterFailure({ bluetoothPermission, printerFailure }) {
-  return ['denied', 'blocked'].includes(bluetoothPermission) ? 'permission_denied' : printerFailure || null;
+  return ['denied', 'blocked'].includes(bluetoothPermission)
+    ? 'permission_denied'
+    : printerFailure || null;
 }
 
 function createPrinter() {
@@ -42,7 +54,9 @@ function createPrinter() {
 
 async function loadGraphics() {
   return createCanvasKitGraphics({
-    canvasKit: await window.CanvasKitInit({ locateFile: fileName => `/vendor/canvaskit/${fileName}` }),
+    canvasKit: await window.CanvasKitInit({
+      locateFile: fileName => `/vendor/canvaskit/${fileName}`,
+    }),
     readFont: async fileName => {
       const response = await fetch(`/vendor/dejavu/${fileName}`);
       return new Uint8Array(await response.arrayBuffer());
@@ -52,13 +66,36 @@ async function loadGraphics() {
 
 export async function createBrowserServices() {
   const database = createDatabaseService();
-  const [{ serverUrl }, graphics] = await Promise.all([fetch('/config.json').then(response => response.json()), loadGraphics()]);
+  const [{ serverUrl }, graphics] = await Promise.all([
+    fetch('/config.json').then(response => response.json()),
+    loadGraphics(),
+  ]);
   return {
-    serverUrl, appState, clock, connectivity, database, device, documentPicker, files, gallery, graphics, keychain, links, location, network, permissions,
+    serverUrl,
+    appState,
+    clock,
+    connectivity,
+    database,
+    device,
+    documentPicker,
+    files,
+    gallery,
+    graphics,
+    keychain,
+    links,
+    location,
+    network,
+    permissions,
     printer: createPrinter(),
     share,
     signInBrowser: createSignInBrowser(),
-    views: { Camera: FakeCamera, DatePicker: FakeDatePicker, Map: FakeMap, Pdf: FakePdf, SignaturePad: FakeSignaturePad },
+    views: {
+      Camera: FakeCamera,
+      DatePicker: FakeDatePicker,
+      Map: FakeMap,
+      Pdf: FakePdf,
+      SignaturePad: FakeSignaturePad,
+    },
     // On the web, a detached screen has no size, and its list then mounts every row.
     navigatorOptions: { detachInactiveScreens: false },
   };

@@ -18,7 +18,8 @@ export function createDatabaseService() {
   }
 
   async function open({ name }) {
-    const runExclusively = task => navigator.locks.request(`database:${name}`, task);
+    const runExclusively = task =>
+      navigator.locks.request(`database:${name}`, task);
 
     async function execute(sql, params) {
       if (getState().isDiskFull && WRITE_STATEMENT_PATTERN.test(sql)) {
@@ -43,7 +44,8 @@ export function createDatabaseService() {
     return {
       execute: (sql, params) => runExclusively(() => execute(sql, params)),
       transaction: callback => runExclusively(() => runTransaction(callback)),
-      close: () => runExclusively(() => sendCommand({ command: 'close', name })),
+      close: () =>
+        runExclusively(() => sendCommand({ command: 'close', name })),
     };
   }
 

@@ -1,10 +1,12 @@
 import { bytesToHex } from '@noble/hashes/utils';
 import { getState } from '../preview/public/deviceState.mjs';
+import { clock } from './clock';
 import { network } from './network';
 
 // Each file is an entry of one Cache Storage cache, keyed by its path.
 const openCache = () => caches.open('files');
-const getKey = path => `${location.origin}/${path.split('/').filter(Boolean).map(encodeURIComponent).join('/')}`;
+const getKey = path =>
+  `${location.origin}/${path.split('/').filter(Boolean).map(encodeURIComponent).join('/')}`;
 
 // Object URLs by key, so that an image keeps its URI until its file changes.
 const objectUrls = new Map();
@@ -25,7 +27,12 @@ async function writeContent(path, content) {
   if (getState().isDiskFull) {
     throw createFileError('disk_full', path);
   }
-  await (await openCache()).put(getKey(path), new Response(content));
+  await (
+    await openCache()
+  ).put(
+    getKey(path),
+    new Response(content, { headers: { 'X-Modified-At': clock.now() } }),
+  );
   objectUrls.delete(getKey(path));
 }
 
@@ -33,7 +40,9 @@ async function writeContent(path, content) {
 async function listDescendants(directory) {
   const prefix = `${getKey(directory)}/`;
   const requests = await (await openCache()).keys();
-  return requests.filter(({ url }) => url.startsWith(prefix)).map(({ url }) => decodeURIComponent(url.slice(prefix.length)));
+  return requests
+    .filter(({ url }) => url.startsWith(prefix))
+    .map(({ url }) => decodeURIComponent(url.slice(prefix.length)));
 }
 
 async function isFile(path) {
@@ -52,11 +61,13 @@ async function remove(path) {
 
 export const files = {
   readText: async path => (await readBlob(path)).text(),
-  readBytes: async path => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
+  readBytes: async path =>
+    new Uint8Array(await (await readBlob(path)).arrayBuffer()),
   writeText: writeContent,
   writeBytes: writeContent,
   remove,
-  exists: async path => (await isFile(path)) || (await listDescendants(path)).length > 0,
+  exists: async path =>
+    (await isFile(path)) || (await listDescendants(path)).length > 0,
 
   async list(directory) {
     const cache = await openCache();
@@ -65,7 +76,11 @@ export const files = {
     return Promise.all(
       [...names].map(async name => {
         const response = await cache.match(getKey(`${directory}/${name}`));
-        return { name, size: response ? (await response.blob()).size : 0 };
+        return {
+          name,
+          size: response ? (await response.blob()).size : 0,
+          modifiedAt: Number(response?.headers.get('X-Modified-At') ?? 0),
+        };
       }),
     );
   },
@@ -79,7 +94,10 @@ export const files = {
   },
 
   async hash(path) {
-    const digest = await crypto.subtle.digest('SHA-256', await files.readBytes(path));
+    const digest = await crypto.subtle.digest(
+      'SHA-256',
+      await files.readBytes(path),
+    );
     return bytesToHex(new Uint8Array(digest));
   },
 
@@ -91,13 +109,18 @@ export const files = {
     return objectUrls.get(key);
   },
 
-  importFile: async (uri, path) => writeContent(path, await (await fetch(uri)).blob()),
+  importFile: async (uri, path) =>
+    writeContent(path, await (await fetch(uri)).blob()),
 
-  createUploadPart: async (path, { name, mimeType }) => new File([await readBlob(path)], name, { type: mimeType }),
+  createUploadPart: async (path, { name, mimeType }) =>
+    new File([await readBlob(path)], name, { type: mimeType }),
 
   async download({ url, path, ...init }) {
     const response = await network.fetch(url, init);
     await writeContent(path, await response.blob());
-    return { status: response.status, contentType: response.headers.get('Content-Type') };
+    return {
+      status: response.status,
+      contentType: response.headers.get('Content-Type'),
+    };
   },
 };

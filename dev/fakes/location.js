@@ -4,12 +4,16 @@ import { clock } from './clock';
 const FIX_INTERVAL_MS = 30000;
 
 function selectCoordinates({ hasPositionFix, locationPermission, lat, lon }) {
-  return hasPositionFix && locationPermission === 'granted' ? { lat, lon } : null;
+  return hasPositionFix && locationPermission === 'granted'
+    ? { lat, lon }
+    : null;
 }
 
 function readFix() {
   const coordinates = selectCoordinates(getState());
-  return coordinates && { ...coordinates, accuracyMeters: 8, timestamp: clock.now() };
+  return (
+    coordinates && { ...coordinates, accuracyMeters: 8, timestamp: clock.now() }
+  );
 }
 
 export const location = {

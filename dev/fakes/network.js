@@ -34,8 +34,14 @@ class FakeWebSocket extends WebSocket {
   constructor(url, protocols) {
     throwIfOffline();
     super(url, protocols);
-    this.addEventListener('close', subscribe(isOnline, () => this.close()));
+    this.addEventListener(
+      'close',
+      subscribe(isOnline, () => this.close()),
+    );
   }
 }
 
-export const network = { fetch: fetchThroughFakeNetwork, WebSocket: FakeWebSocket };
+export const network = {
+  fetch: fetchThroughFakeNetwork,
+  WebSocket: FakeWebSocket,
+};

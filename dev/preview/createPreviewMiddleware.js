@@ -17,7 +17,9 @@ const DIRECTORIES_BY_URL_PATH = {
 /** Serves everything that the preview loads, except the app's bundle. */
 function createPreviewMiddleware(serverUrl) {
   const middleware = connect();
-  middleware.use('/config.json', (request, response) => response.end(JSON.stringify({ serverUrl })));
+  middleware.use('/config.json', (request, response) =>
+    response.end(JSON.stringify({ serverUrl })),
+  );
   for (const [urlPath, directory] of Object.entries(DIRECTORIES_BY_URL_PATH)) {
     middleware.use(urlPath, serveStatic(path.join(PROJECT_ROOT, directory)));
   }

@@ -1,4 +1,5 @@
 export * from './AppText';
+export * from './Avatar';
 export * from './Banner';
 export * from './BottomBar';
 export * from './Button';
@@ -17,6 +18,7 @@ export * from './ListRow';
 export * from './Logo';
 export * from './MapPanel';
 export * from './MapPin';
+export * from './OnlineOnlyBanner';
 export * from './OptionRow';
 export * from './Pill';
 export * from './ProgressBar';

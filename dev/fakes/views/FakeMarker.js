@@ -3,7 +3,12 @@ import { projectPoint, unprojectPoint } from './mapProjection';
 import { trackDrag } from './trackDrag';
 
 const NO_OFFSET = { dx: 0, dy: 0 };
-const MARKER_STYLE = { position: 'absolute', display: 'flex', transform: 'translate(-50%, -50%)', cursor: 'pointer' };
+const MARKER_STYLE = {
+  position: 'absolute',
+  display: 'flex',
+  transform: 'translate(-50%, -50%)',
+  cursor: 'pointer',
+};
 
 export function FakeMarker({ marker, viewport, size }) {
   const [dragOffset, setDragOffset] = useState(NO_OFFSET);
@@ -13,7 +18,12 @@ export function FakeMarker({ marker, viewport, size }) {
 
   function endDrag({ dx, dy }) {
     setDragOffset(NO_OFFSET);
-    marker.onDragEnd(unprojectPoint({ x: x + dx / viewport.scale, y: y + dy / viewport.scale }));
+    marker.onDragEnd(
+      unprojectPoint({
+        x: x + dx / viewport.scale,
+        y: y + dy / viewport.scale,
+      }),
+    );
   }
 
   function startDrag(event) {
@@ -32,7 +42,11 @@ export function FakeMarker({ marker, viewport, size }) {
       aria-label={marker.label}
       onClick={() => marker.onPress?.()}
       onPointerDown={startDrag}
-      style={{ ...MARKER_STYLE, left: left + dragOffset.dx, top: top + dragOffset.dy }}
+      style={{
+        ...MARKER_STYLE,
+        left: left + dragOffset.dx,
+        top: top + dragOffset.dy,
+      }}
     >
       {marker.element}
     </div>

@@ -11,7 +11,11 @@ async function renderPages(uri) {
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
     const page = await pdf.getPage(pageNumber);
     const viewport = page.getViewport({ scale: 1.5 });
-    const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height, style: PAGE_STYLE });
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: viewport.width,
+      height: viewport.height,
+      style: PAGE_STYLE,
+    });
     canvas.dataset.testid = 'pdf-page';
     await page.render({ canvas, viewport }).promise;
     canvases.push(canvas);
@@ -31,7 +35,10 @@ export function FakePdf({ uri, onLoad, onError, style }) {
 
   useEffect(() => {
     let isCurrent = true;
-    renderPages(uri).then(canvases => isCurrent && showPages(canvases), error => isCurrent && reportError(error));
+    renderPages(uri).then(
+      canvases => isCurrent && showPages(canvases),
+      error => isCurrent && reportError(error),
+    );
     return () => {
       isCurrent = false;
     };

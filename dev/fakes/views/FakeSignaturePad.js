@@ -2,9 +2,15 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 const STROKE_WIDTH = 3;
-const SVG_STYLE = { position: 'absolute', width: '100%', height: '100%', touchAction: 'none' };
+const SVG_STYLE = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  touchAction: 'none',
+};
 
-const createPathData = strokes => strokes.map(points => `M${points[0]}L${points.join(' ')}`).join('');
+const createPathData = strokes =>
+  strokes.map(points => `M${points[0]}L${points.join(' ')}`).join('');
 
 function createTrimmedPng(strokes) {
   const xs = strokes.flat().map(([x]) => x);
@@ -15,7 +21,11 @@ function createTrimmedPng(strokes) {
     width: Math.max(...xs) + STROKE_WIDTH - left,
     height: Math.max(...ys) + STROKE_WIDTH - top,
   });
-  const context = Object.assign(canvas.getContext('2d'), { lineWidth: STROKE_WIDTH, lineCap: 'round', lineJoin: 'round' });
+  const context = Object.assign(canvas.getContext('2d'), {
+    lineWidth: STROKE_WIDTH,
+    lineCap: 'round',
+    lineJoin: 'round',
+  });
   context.translate(-left, -top);
   context.stroke(new Path2D(createPathData(strokes)));
   return canvas.toDataURL('image/png');
@@ -31,7 +41,8 @@ export function FakeSignaturePad({ ref, onChange, style }) {
       setStrokes([]);
       onChange(false);
     },
-    readSignature: async () => (strokes.length > 0 ? createTrimmedPng(strokes) : null),
+    readSignature: async () =>
+      strokes.length > 0 ? createTrimmedPng(strokes) : null,
   }));
 
   function startStroke({ currentTarget, pointerId, nativeEvent }) {
@@ -55,8 +66,21 @@ export function FakeSignaturePad({ ref, onChange, style }) {
 
   return (
     <View testID="signature-pad" style={style}>
-      <svg style={SVG_STYLE} onPointerDown={startStroke} onPointerMove={extendStroke} onPointerUp={endStroke}>
-        <path d={createPathData(strokes)} fill="none" stroke="black" strokeWidth={STROKE_WIDTH} strokeLinecap="round" strokeLinejoin="round" pointerEvents="none" />
+      <svg
+        style={SVG_STYLE}
+        onPointerDown={startStroke}
+        onPointerMove={extendStroke}
+        onPointerUp={endStroke}
+      >
+        <path
+          d={createPathData(strokes)}
+          fill="none"
+          stroke="black"
+          strokeWidth={STROKE_WIDTH}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+          pointerEvents="none"
+        />
       </svg>
     </View>
   );

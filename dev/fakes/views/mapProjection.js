@@ -2,15 +2,22 @@
 // centre `{x, y}` in those units and a `scale` in pixels per metre.
 const ORIGIN = { lat: 43.3, lon: 5.37 };
 const METERS_PER_LAT_DEGREE = 111320;
-const METERS_PER_LON_DEGREE = METERS_PER_LAT_DEGREE * Math.cos((ORIGIN.lat * Math.PI) / 180);
+const METERS_PER_LON_DEGREE =
+  METERS_PER_LAT_DEGREE * Math.cos((ORIGIN.lat * Math.PI) / 180);
 const MAX_SCALE = 6;
 
 export function projectPoint({ lat, lon }) {
-  return { x: (lon - ORIGIN.lon) * METERS_PER_LON_DEGREE, y: (ORIGIN.lat - lat) * METERS_PER_LAT_DEGREE };
+  return {
+    x: (lon - ORIGIN.lon) * METERS_PER_LON_DEGREE,
+    y: (ORIGIN.lat - lat) * METERS_PER_LAT_DEGREE,
+  };
 }
 
 export function unprojectPoint({ x, y }) {
-  return { lat: ORIGIN.lat - y / METERS_PER_LAT_DEGREE, lon: ORIGIN.lon + x / METERS_PER_LON_DEGREE };
+  return {
+    lat: ORIGIN.lat - y / METERS_PER_LAT_DEGREE,
+    lon: ORIGIN.lon + x / METERS_PER_LON_DEGREE,
+  };
 }
 
 export function scaleViewport(viewport, factor) {
@@ -18,13 +25,22 @@ export function scaleViewport(viewport, factor) {
 }
 
 export function createRegionViewport(region, { width, height }) {
-  const scale = Math.min(MAX_SCALE, width / (region.lonDelta * METERS_PER_LON_DEGREE), height / (region.latDelta * METERS_PER_LAT_DEGREE));
+  const scale = Math.min(
+    MAX_SCALE,
+    width / (region.lonDelta * METERS_PER_LON_DEGREE),
+    height / (region.latDelta * METERS_PER_LAT_DEGREE),
+  );
   return { ...projectPoint(region), scale };
 }
 
 /** `padding` is a number of pixels, or `{top, right, bottom, left}`. */
 export function createBoundsViewport(points, padding, { width, height }) {
-  const { top = padding, right = padding, bottom = padding, left = padding } = padding;
+  const {
+    top = padding,
+    right = padding,
+    bottom = padding,
+    left = padding,
+  } = padding;
   const lats = points.map(point => point.lat);
   const lons = points.map(point => point.lon);
   const { x, y, scale } = createRegionViewport(
@@ -36,7 +52,11 @@ export function createBoundsViewport(points, padding, { width, height }) {
     },
     { width: width - left - right, height: height - top - bottom },
   );
-  return { x: x + (right - left) / 2 / scale, y: y + (bottom - top) / 2 / scale, scale };
+  return {
+    x: x + (right - left) / 2 / scale,
+    y: y + (bottom - top) / 2 / scale,
+    scale,
+  };
 }
 
 export function getViewportRegion(viewport, { width, height }) {

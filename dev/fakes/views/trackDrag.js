@@ -7,7 +7,10 @@ const MIN_DRAG_DISTANCE = 4;
 export function trackDrag(event, { onMove, onEnd, onTap }) {
   const controller = new AbortController();
   const options = { signal: controller.signal };
-  const getOffset = ({ clientX, clientY }) => ({ dx: clientX - event.clientX, dy: clientY - event.clientY });
+  const getOffset = ({ clientX, clientY }) => ({
+    dx: clientX - event.clientX,
+    dy: clientY - event.clientY,
+  });
   let isDragging = false;
 
   function handleMove(moveEvent) {

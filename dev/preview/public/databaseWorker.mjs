@@ -25,7 +25,12 @@ const commands = {
   },
   execute(pool, { name, sql, params }) {
     const database = databases.get(name);
-    const rows = database.exec({ sql, bind: params?.length ? params : undefined, rowMode: 'object', returnValue: 'resultRows' });
+    const rows = database.exec({
+      sql,
+      bind: params?.length ? params : undefined,
+      rowMode: 'object',
+      returnValue: 'resultRows',
+    });
     return { rows, rowsAffected: database.changes() };
   },
   close(pool, { name }) {
@@ -35,7 +40,9 @@ const commands = {
 
 self.onmessage = async ({ data, ports: [replyPort] }) => {
   try {
-    replyPort.postMessage({ result: commands[data.command](await poolPromise, data) });
+    replyPort.postMessage({
+      result: commands[data.command](await poolPromise, data),
+    });
   } catch (error) {
     replyPort.postMessage({ errorMessage: error.message });
   }

@@ -34,7 +34,10 @@ export function getState() {
 }
 
 export function updateState(patch) {
-  localStorage.setItem(STORAGE_KEY, JSON.stringify({ ...getState(), ...patch }));
+  localStorage.setItem(
+    STORAGE_KEY,
+    JSON.stringify({ ...getState(), ...patch }),
+  );
   notifyListeners();
 }
 

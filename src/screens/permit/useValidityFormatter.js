@@ -1,0 +1,8 @@
+import { useFormatters } from '../../hooks/useFormatters';
+
+/** Returns a function from a permit to its dates, such as "1 Mar 2024 – 1 Mar 2027". */
+export function useValidityFormatter() {
+  const { formatDate } = useFormatters();
+  return ({ issuedOn, expiresOn }) =>
+    [issuedOn, expiresOn].filter(Boolean).map(formatDate).join(' – ');
+}

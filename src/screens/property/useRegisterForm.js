@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import {
+  showToast,
+  useSaveFailure,
+  useUnsavedChangesGuard,
+} from '../../components';
+import { omitBlankValues } from '../../domain/validation';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+
+const CONFLICT_STATUS = 409;
+
+/**
+ * The form of a record that is saved online and carries a revision. When another
+ * supervisor changes the record, the fields that were not edited here follow.
+ * @param {object} options
+ * @param {object} options.values The record's current values.
+ * @param {(fields: object) => Promise<object>} options.save Resolves to the saved record.
+ * @param {(record: object) => void} [options.onSaved] The default goes back.
+ */
+export function useRegisterForm({
+  values,
+  save,
+  savedMessage,
+  fieldMessages,
+  onSaved,
+}) {
+  const navigation = useNavigation();
+  const { syncNow } = useSyncStatus();
+  const form = useForm({ values, resetOptions: { keepDirtyValues: true } });
+  const { dirtyFields } = form.formState;
+  const allowLeaving = useUnsavedChangesGuard(
+    Object.keys(dirtyFields).length > 0,
+  );
+  const showSaveFailure = useSaveFailure(form, fieldMessages);
+
+  async function onSubmit(formValues) {
+    let record;
+    try {
+      record = await save(omitBlankValues(formValues));
+    } catch (error) {
+      if (error.status === CONFLICT_STATUS) {
+        syncNow();
+      }
+      await showSaveFailure(error);
+      return;
+    }
+    showToast(savedMessage);
+    allowLeaving();
+    if (onSaved) {
+      onSaved(record);
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return { form, onSubmit };
+}

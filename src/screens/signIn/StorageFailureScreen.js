@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState } from '../../components';
+import { useProblemMessage } from '../../hooks/useProblemMessage';
+import { useSession } from '../../hooks/useSession';
+import { BrandLayout } from './BrandLayout';
+
+/** Shown when the officer is signed in and their local data did not open. */
+export function StorageFailureScreen() {
+  const { t } = useTranslation('signIn');
+  const { problem, retry, signOut } = useSession();
+  const getProblemMessage = useProblemMessage();
+  const footer = (
+    <>
+      <Button label={t('common:actions.retry')} onPress={() => retry()} />
+      <Button
+        variant="text"
+        label={t('profile:signOut.action')}
+        onPress={() => signOut()}
+      />
+    </>
+  );
+  return (
+    <BrandLayout footer={footer}>
+      <EmptyState
+        icon="server-outline"
+        tone="danger"
+        title={t('storageFailure.title')}
+        message={`${getProblemMessage(problem)} ${t('storageFailure.message')}`}
+      />
+    </BrandLayout>
+  );
+}

@@ -15,7 +15,6 @@ const (
 	roleHouseNumber role = "houseNumber"
 	roleStreetType  role = "streetType"
 	roleStreet      role = "street"
-	rolePostcode    role = "postcode"
 	roleTown        role = "town"
 )
 
@@ -70,7 +69,6 @@ var headerRules = []headerRule{
 	newRule(roleHouseNumber, otherParty, `^(house|street|building) no$|^no (voie|rue|voirie)`),
 	newRule(roleStreetType, otherParty, `^type voie`),
 	newRule(roleStreet, otherParty, `^(street|road)( name)?$|^((nom|libelle) )?(rue|voie)( terrain)?$`),
-	newRule(rolePostcode, otherParty, `^(code postal|postcode|post code|postal code|zip|cp)`),
 	newRule(roleTown, otherParty, `^(city|town|ville|localite|commune)( terrain)?$`),
 	newRule(openapi.ImportFieldAddress, otherParty, `^(address|adresse)$`, `address|adresse|addr`, `^(location|localisation|lieu)$`),
 }

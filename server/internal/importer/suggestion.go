@@ -70,7 +70,7 @@ func suggestColumns(file *table.Table) map[string][]string {
 		suggest(openapi.ImportFieldParcelRef, roleSection, parcel)
 	}
 	if !hasRole(role(openapi.ImportFieldAddress)) && hasRole(roleStreet) {
-		suggest(openapi.ImportFieldAddress, roleHouseNumber, roleStreetType, roleStreet, rolePostcode, roleTown)
+		suggest(openapi.ImportFieldAddress, roleHouseNumber, roleStreetType, roleStreet, roleTown)
 	}
 	if hasRole(role(openapi.ImportFieldLat)) && hasRole(role(openapi.ImportFieldLon)) {
 		delete(columns, string(openapi.ImportFieldCoordinates))

@@ -4,6 +4,7 @@ package table
 
 import (
 	"bytes"
+	"slices"
 	"strings"
 	"unicode"
 )
@@ -136,7 +137,7 @@ type rowCollector struct {
 }
 
 func (collector *rowCollector) add(row Row) error {
-	if countFilled(row.Cells) == 0 {
+	if !slices.ContainsFunc(row.Cells, hasContent) {
 		return nil
 	}
 	collector.rows = append(collector.rows, row)
@@ -148,6 +149,11 @@ func (collector *rowCollector) add(row Row) error {
 		return errTooManyCells
 	}
 	return nil
+}
+
+// hasContent is false for a cell of a ruled line, such as "----".
+func hasContent(cell string) bool {
+	return strings.ContainsFunc(cell, func(character rune) bool { return unicode.IsLetter(character) || unicode.IsNumber(character) })
 }
 
 func countFilled(cells []string) int {

@@ -9,7 +9,7 @@ export class Problem extends Error {
 }
 
 export function createFieldProblem(field, code = 'invalid') {
-  return new Problem(422, 'validation_failed', [
+  return new Problem(422, 'invalid_fields', [
     { field, code, message: `${field} is ${code}` },
   ]);
 }

@@ -35,7 +35,7 @@ export function touchHistory(store, propertyId, patch = {}) {
 
 function requireRevision(stored, { revision }) {
   if (stored.revision !== revision) {
-    throw new Problem(409, 'revision_conflict');
+    throw new Problem(409, 'stale_revision');
   }
 }
 

@@ -1,1 +1,3 @@
-export const outboxRoutes = [];
+import { OutboxScreen } from '../../screens/outbox/OutboxScreen';
+
+export const outboxRoutes = [{ name: 'Outbox', component: OutboxScreen }];

@@ -10,6 +10,11 @@ CREATE FUNCTION build_search_vector(address text, normalized_parcel_ref text) RE
   RETURN array_to_tsvector(array_remove(string_to_array(
     normalize_search_text(address) || ' ' || normalized_parcel_ref || ' ' || replace(normalized_parcel_ref, ' ', ''), ' '), ''));
 
+-- Matches a prefix of every word, or a prefix of a parcel reference that is typed with other separators.
+-- Normalisation removes the characters that have a meaning in a tsquery. Text without a word matches nothing.
+CREATE FUNCTION build_search_query(value text) RETURNS tsquery LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN (replace(nullif(normalize_search_text(value), ''), ' ', ':* & ') || ':* | ' || replace(normalize_search_text(value), ' ', '') || ':*')::tsquery;
+
 CREATE TABLE properties (
   id uuid PRIMARY KEY,
   parcel_ref text COLLATE "C",

@@ -11,19 +11,31 @@ import (
 	"aplomb/server/internal/database"
 	"aplomb/server/internal/openapi"
 	"aplomb/server/internal/problem"
+	"aplomb/server/internal/account"
+	"aplomb/server/internal/property"
+	"aplomb/server/internal/settings"
+	"aplomb/server/internal/signalr"
 )
 
 // CoreHandler serves sessions, officers, settings, the register and the change feed.
 type CoreHandler struct {
 	DB       *gorm.DB
 	Sessions *auth.Sessions
+	SignIn *auth.SignIn
+	Accounts *account.Service
+	Settings *settings.Service
+	Properties *property.Service
 	Feed     *changefeed.Feed
+	Hub *signalr.Hub
 }
 
 // registerCoreRoutes adds the routes that are not operations of openapi.yaml.
 func (h *CoreHandler) registerCoreRoutes(router gin.IRouter) {
 	router.GET("/openapi.json", serveSpec)
 	router.GET("/readyz", h.serveReadiness)
+	router.GET("/auth/authorize", h.serveAuthorization)
+	router.GET(auth.CallbackPath, h.serveAuthorizationCallback)
+	router.GET("/hub", h.serveHub)
 }
 
 func serveSpec(c *gin.Context) {

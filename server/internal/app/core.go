@@ -5,12 +5,15 @@ import (
 	"aplomb/server/internal/auth"
 	"aplomb/server/internal/changefeed"
 	"aplomb/server/internal/mail"
+	"aplomb/server/internal/account"
+	"aplomb/server/internal/signalr"
 	"aplomb/server/internal/property"
 	"aplomb/server/internal/settings"
 )
 
 func (a *App) newCoreHandler(options Options) (*api.CoreHandler, error) {
 	a.Feed.RegisterLoader(changefeed.Settings, settings.LoadChanges)
+	a.Feed.RegisterLoader(changefeed.Profile, account.LoadProfileChanges)
 	a.Feed.RegisterLoader(changefeed.Property, property.LoadChanges)
 
 	sendMail, err := mail.NewSendJob(a.DB, a.Config.SMTP, a.Now)
@@ -20,5 +23,14 @@ func (a *App) newCoreHandler(options Options) (*api.CoreHandler, error) {
 	a.Jobs.Register(sendMail)
 
 	sessions := auth.NewSessions(a.DB, a.Config.DeriveKey("session"), a.Config.SessionLifetime, a.Now)
-	return &api.CoreHandler{DB: a.DB, Sessions: sessions, Feed: a.Feed}, nil
+	return &api.CoreHandler{
+		DB: a.DB,
+		Sessions: sessions,
+		SignIn: auth.NewSignIn(a.DB, sessions, a.Config, options.IsRedirectURIAllowed, a.Now),
+		Accounts: account.NewService(a.DB, a.Now),
+		Settings: settings.NewService(a.DB, a.Now),
+		Properties: property.NewService(a.DB, a.Now),
+		Feed: a.Feed,
+		Hub: signalr.NewHub(a.Config.Database.URL),
+	}, nil
 }

@@ -16,6 +16,7 @@ import (
 	"aplomb/server/internal/officer"
 	"aplomb/server/internal/openapi"
 	"aplomb/server/internal/problem"
+	"aplomb/server/internal/signalr"
 )
 
 var (
@@ -109,26 +110,36 @@ func (s *Sessions) Authenticate(ctx context.Context, token string) (officer.Acto
 
 // End ends the actor's session.
 func (s *Sessions) End(ctx context.Context, actor officer.Actor) error {
-	return endSessions(s.db.WithContext(ctx).Where("id = ?", actor.SessionID), s.now())
+	return endSessions(s.db.WithContext(ctx), s.now(), "id = ?", actor.SessionID)
 }
 
 // EndOfficerSessions ends every session of one officer.
 func EndOfficerSessions(tx *gorm.DB, officerID uuid.UUID, now time.Time) error {
-	return endSessions(tx.Where("officer_id = ?", officerID), now)
+	return endSessions(tx, now, "officer_id = ?", officerID)
 }
 
 // EndDeviceSessions ends every session on one device.
 func EndDeviceSessions(tx *gorm.DB, deviceID uuid.UUID, now time.Time) error {
-	return endSessions(tx.Where("device_id = ?", deviceID), now)
+	return endSessions(tx, now, "device_id = ?", deviceID)
 }
 
 // EndAllSessions ends every session of every officer.
 func EndAllSessions(tx *gorm.DB, now time.Time) error {
-	return endSessions(tx, now)
+	return endSessions(tx, now, "true")
 }
 
-func endSessions(query *gorm.DB, now time.Time) error {
-	return query.Model(&session{}).Where("ended_at IS NULL").Update("ended_at", now).Error
+func endSessions(tx *gorm.DB, now time.Time, condition string, arguments ...any) error {
+	var ended []session
+	err := tx.Model(&ended).Clauses(clause.Returning{}).Where("ended_at IS NULL").Where(condition, arguments...).Update("ended_at", now).Error
+	if err != nil {
+		return err
+	}
+	for _, row := range ended {
+		if err := signalr.NotifySessionEnded(tx, row.OfficerID); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func parseToken(token string, claims jwt.Claims, signingKey []byte, now func() time.Time) error {

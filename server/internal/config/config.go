@@ -69,6 +69,8 @@ type OIDC struct {
 	IssuerURL    string `env:"OIDC_ISSUER_URL,notEmpty"`
 	ClientID     string `env:"OIDC_CLIENT_ID,notEmpty"`
 	ClientSecret string `env:"OIDC_CLIENT_SECRET,notEmpty"`
+	// AssumeEmailVerified applies to an ID token without an email_verified claim.
+	AssumeEmailVerified bool `env:"OIDC_ASSUME_EMAIL_VERIFIED"`
 }
 
 // Parse reads the configuration from environment and reports every invalid variable in one error.

@@ -20,3 +20,6 @@ type Device struct {
 	ClockSkewSeconds *int64
 	RevokedAt        *time.Time
 }
+
+// MaxClockSkew is the difference between a phone's clock and the server's above which a supervisor is told.
+const MaxClockSkew = 5 * time.Minute

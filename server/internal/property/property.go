@@ -54,8 +54,8 @@ func FindRow(tx *gorm.DB, id uuid.UUID) (Property, error) {
 }
 
 // ListCaseIDs returns the IDs whose records form the case history of the property id: first the property
-// itself, or the one that it was merged into, then every site merged into that one. A merge target is always
-// registered, so merges never chain. The result is empty if id does not exist.
+// itself, or the one that it was merged into, then every site merged into that one. A merge repoints the
+// sites of the merged site, so merges never chain. The result is empty if id does not exist.
 func ListCaseIDs(tx *gorm.DB, id uuid.UUID) ([]uuid.UUID, error) {
 	var ids []uuid.UUID
 	err := tx.Raw(`
@@ -73,4 +73,14 @@ func IncrementHistoryRevision(tx *gorm.DB, ids ...uuid.UUID) error {
 		return err
 	}
 	return changefeed.Record(tx, changefeed.Property, ids...)
+}
+
+// findReferencedRow is FindRow for an ID in the request body's field, so a missing row is a 422.
+func findReferencedRow(tx *gorm.DB, field string, id uuid.UUID) (Property, error) {
+	var row Property
+	err := tx.Take(&row, "id = ?", id).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return row, problem.InvalidField(field, "not_found", "no property has this ID")
+	}
+	return row, err
 }

@@ -15,13 +15,23 @@ const notificationChannel = "hub_notifications"
 // notification is the NOTIFY payload, which reaches the hub of every replica.
 type notification struct {
 	OfficerID uuid.UUID                    `json:"officerId"`
-	Document  openapi.DocumentNotification `json:"document"`
+	// Document is nil when the notification only makes the officer's connections check their sessions.
+	Document *openapi.DocumentNotification `json:"document,omitempty"`
 }
 
 // NotifyDocumentChanged pushes document to the phones of the officer officerID when the transaction tx commits.
 // Delivery is best effort: the change feed carries the same facts.
 func NotifyDocumentChanged(tx *gorm.DB, officerID uuid.UUID, document openapi.DocumentNotification) error {
-	payload, err := json.Marshal(notification{OfficerID: officerID, Document: document})
+	return publishNotification(tx, notification{OfficerID: officerID, Document: &document})
+}
+
+// NotifySessionEnded closes the officer's connections whose session has ended when the transaction tx commits.
+func NotifySessionEnded(tx *gorm.DB, officerID uuid.UUID) error {
+	return publishNotification(tx, notification{OfficerID: officerID})
+}
+
+func publishNotification(tx *gorm.DB, message notification) error {
+	payload, err := json.Marshal(message)
 	if err != nil {
 		return err
 	}

@@ -17,6 +17,7 @@ import (
 
 	"aplomb/server/dev/fake"
 	"aplomb/server/internal/app"
+	"aplomb/server/internal/auth"
 	"aplomb/server/internal/changefeed"
 	"aplomb/server/internal/config"
 	"aplomb/server/internal/database/databasetest"
@@ -24,9 +25,6 @@ import (
 	"aplomb/server/internal/openapi"
 	"aplomb/server/internal/property"
 )
-
-// RedirectURI is the only sign-in redirect that the test server allows.
-const RedirectURI = "aplomb://sign-in"
 
 // Roles lists every role.
 var Roles = []openapi.Role{openapi.RoleControl, openapi.RoleSworn, openapi.RoleCompliance, openapi.RoleSupervisor}
@@ -102,7 +100,7 @@ func (s *Server) StartReplica() (*app.App, string) {
 	require.NoError(s.t, err)
 	application, err := app.New(context.Background(), serverConfig, app.Options{
 		Now:                  s.Clock.Now,
-		IsRedirectURIAllowed: func(redirectURI string) bool { return redirectURI == RedirectURI },
+		IsRedirectURIAllowed: auth.IsAppRedirectURI,
 	})
 	require.NoError(s.t, err)
 
@@ -136,6 +134,7 @@ func (s *Server) AddOfficer(role openapi.Role) *Client {
 		ID: uuid.New(), Email: string(role) + suffix + "@example.org", FullName: "Officer " + suffix, BadgeNo: "B-" + suffix,
 		Role: role, Active: true, Revision: 1, CreatedAt: now, UpdatedAt: now,
 	}
+	row.AuthIssuer, row.AuthSubject = &s.App.Config.OIDC.IssuerURL, new(row.Email)
 	require.NoError(s.t, s.DB.Create(&row).Error)
 	device := openapi.Device{ID: "device-" + suffix, Model: "Pixel 8", SystemName: "Android", SystemVersion: "15", AppVersion: "1.0.0"}
 	session, err := s.App.Handler.CoreHandler.Sessions.Start(s.DB, row, device)

@@ -1,0 +1,139 @@
+package property
+
+import (
+	"context"
+	"net/http"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"aplomb/server/internal/audit"
+	"aplomb/server/internal/changefeed"
+	"aplomb/server/internal/database"
+	"aplomb/server/internal/officer"
+	"aplomb/server/internal/openapi"
+	"aplomb/server/internal/problem"
+)
+
+var errNotReported = problem.New(http.StatusConflict, "property_registered", "only a reported site can be merged")
+
+// ReportSite records a site that the register lacks. Every role may report one.
+func (s *Service) ReportSite(ctx context.Context, actor officer.Actor, input openapi.SiteInput) (openapi.Property, error) {
+	requestHash, err := actor.HashRequest(input)
+	if err != nil {
+		return openapi.Property{}, err
+	}
+	return s.writeProperty(ctx, input.ID, func(tx *gorm.DB) error {
+		if isReplay, err := detectReplay(tx, &Property{}, input.ID, requestHash); isReplay || err != nil {
+			return err
+		}
+		now := s.now()
+		row := Property{
+			ID: input.ID, Address: strings.TrimSpace(input.Address), Description: &input.Description,
+			OwnerName: trimOptionalText(input.OwnerName), Lat: &input.Lat, Lon: &input.Lon,
+			Registration: openapi.RegistrationReported, RequestHash: requestHash, Revision: 1, CreatedAt: now, UpdatedAt: now,
+		}
+		if err := tx.Create(&row).Error; err != nil {
+			return err
+		}
+		entry := newAuditEntry(actor, row, "reported").WithContext(input.Context)
+		entry.Details["occurredAt"] = input.OccurredAt
+		return recordChange(tx, row, entry)
+	})
+}
+
+// MergeSite merges the reported site siteID into the property or site targetID, and returns the merged site.
+// No record moves: the target's case history reads those of its merged sites.
+func (s *Service) MergeSite(ctx context.Context, actor officer.Actor, siteID, targetID uuid.UUID) (openapi.Property, error) {
+	if err := actor.Require(openapi.PermissionSupervise); err != nil {
+		return openapi.Property{}, err
+	}
+	if siteID == targetID {
+		return openapi.Property{}, problem.InvalidField("mergedIntoId", "invalid", "a site cannot be merged into itself")
+	}
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) (openapi.Property, error) {
+		if err := lockMergeChains(tx, siteID, targetID); err != nil {
+			return openapi.Property{}, err
+		}
+		if err := mergeRows(tx, actor, siteID, targetID, s.now()); err != nil {
+			return openapi.Property{}, err
+		}
+		return Find(tx, siteID)
+	})
+}
+
+// lockMergeChains takes the organisation's lock first. It serialises merges, so the site's case cannot grow
+// between the query and the lock of its members.
+func lockMergeChains(tx *gorm.DB, siteID, targetID uuid.UUID) error {
+	if err := audit.LockChains(tx, audit.OrganisationChainID); err != nil {
+		return err
+	}
+	caseIDs, err := ListCaseIDs(tx, siteID)
+	if err != nil {
+		return err
+	}
+	return audit.LockChains(tx, append(caseIDs, targetID)...)
+}
+
+func mergeRows(tx *gorm.DB, actor officer.Actor, siteID, targetID uuid.UUID, now time.Time) error {
+	site, err := FindRow(database.LockForEdit(tx), siteID)
+	if err != nil {
+		return err
+	}
+	target, err := findReferencedRow(database.LockForEdit(tx), "mergedIntoId", targetID)
+	switch {
+	case err != nil:
+		return err
+	case site.MergedIntoID != nil && *site.MergedIntoID == targetID:
+		return nil
+	case site.MergedIntoID != nil || target.MergedIntoID != nil:
+		return errMerged
+	case site.Registration != openapi.RegistrationReported:
+		return errNotReported
+	}
+
+	var mergedSites []Property
+	if err := database.LockForEdit(tx).Find(&mergedSites, "merged_into_id = ?", siteID).Error; err != nil {
+		return err
+	}
+	for _, row := range append(mergedSites, site) {
+		row.Registration, row.MergedIntoID = openapi.RegistrationMerged, &targetID
+		row.Revision++
+		row.HistoryRevision++
+		row.UpdatedAt = now
+		if err := updateRow(tx, &row); err != nil {
+			return err
+		}
+		entry := newAuditEntry(actor, row, "merged")
+		entry.Details["mergedIntoId"] = targetID
+		if err := recordChange(tx, row, entry); err != nil {
+			return err
+		}
+	}
+
+	inheritCaseState(&target, site)
+	if err := updateRow(tx, &target); err != nil {
+		return err
+	}
+	if err := changefeed.Record(tx, changefeed.Property, targetID); err != nil {
+		return err
+	}
+	entry := actor.NewAuditEntry("property", targetID.String(), "mergeReceived", now)
+	entry.ChainID = targetID
+	entry.Details = map[string]any{"siteId": siteID}
+	return audit.Append(tx, entry)
+}
+
+// inheritCaseState updates the columns of target that are derived from its case history.
+func inheritCaseState(target *Property, site Property) {
+	target.HistoryRevision++
+	target.WorkStopped = target.WorkStopped || site.WorkStopped
+	if target.CoverPhotoID == nil {
+		target.CoverPhotoID = site.CoverPhotoID
+	}
+	if site.ProgressObservedAt != nil && (target.ProgressObservedAt == nil || site.ProgressObservedAt.After(*target.ProgressObservedAt)) {
+		target.ProgressPct, target.ProgressObservedAt = site.ProgressPct, site.ProgressObservedAt
+	}
+}

@@ -33,7 +33,7 @@ func startFakeServices(settings devConfig, address string, logins []testLogin) (
 	if services.identityProvider, err = fake.NewIdentityProvider(address, offeredLogins); err != nil {
 		return nil, err
 	}
-	if services.s3, err = startPersistentS3(cmp.Or(settings.DataDirectory, getProjectPath("server", ".data"))); err != nil {
+	if services.s3, err = startPersistentS3(cmp.Or(settings.DataDirectory, getProjectPath(".dev-data"))); err != nil {
 		return nil, fmt.Errorf("start the S3 fake in DATA_DIRECTORY: %w", err)
 	}
 	if services.mailServer, err = fake.StartMailServer(); err != nil {

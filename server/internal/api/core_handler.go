@@ -6,12 +6,12 @@ import (
 	"github.com/gin-gonic/gin"
 	"gorm.io/gorm"
 
+	"aplomb/server/internal/account"
 	"aplomb/server/internal/auth"
 	"aplomb/server/internal/changefeed"
 	"aplomb/server/internal/database"
 	"aplomb/server/internal/openapi"
 	"aplomb/server/internal/problem"
-	"aplomb/server/internal/account"
 	"aplomb/server/internal/property"
 	"aplomb/server/internal/settings"
 	"aplomb/server/internal/signalr"
@@ -19,14 +19,14 @@ import (
 
 // CoreHandler serves sessions, officers, settings, the register and the change feed.
 type CoreHandler struct {
-	DB       *gorm.DB
-	Sessions *auth.Sessions
-	SignIn *auth.SignIn
-	Accounts *account.Service
-	Settings *settings.Service
+	DB         *gorm.DB
+	Sessions   *auth.Sessions
+	SignIn     *auth.SignIn
+	Accounts   *account.Service
+	Settings   *settings.Service
 	Properties *property.Service
-	Feed     *changefeed.Feed
-	Hub *signalr.Hub
+	Feed       *changefeed.Feed
+	Hub        *signalr.Hub
 }
 
 // registerCoreRoutes adds the routes that are not operations of openapi.yaml.

@@ -1,8 +1,8 @@
 package api
 
 import (
-	"context"
 	"bytes"
+	"context"
 
 	"aplomb/server/internal/openapi"
 )

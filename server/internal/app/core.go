@@ -1,14 +1,14 @@
 package app
 
 import (
+	"aplomb/server/internal/account"
 	"aplomb/server/internal/api"
 	"aplomb/server/internal/auth"
 	"aplomb/server/internal/changefeed"
 	"aplomb/server/internal/mail"
-	"aplomb/server/internal/account"
-	"aplomb/server/internal/signalr"
 	"aplomb/server/internal/property"
 	"aplomb/server/internal/settings"
+	"aplomb/server/internal/signalr"
 )
 
 func (a *App) newCoreHandler(options Options) (*api.CoreHandler, error) {
@@ -24,13 +24,13 @@ func (a *App) newCoreHandler(options Options) (*api.CoreHandler, error) {
 
 	sessions := auth.NewSessions(a.DB, a.Config.DeriveKey("session"), a.Config.SessionLifetime, a.Now)
 	return &api.CoreHandler{
-		DB: a.DB,
-		Sessions: sessions,
-		SignIn: auth.NewSignIn(a.DB, sessions, a.Config, options.IsRedirectURIAllowed, a.Now),
-		Accounts: account.NewService(a.DB, a.Now),
-		Settings: settings.NewService(a.DB, a.Now),
+		DB:         a.DB,
+		Sessions:   sessions,
+		SignIn:     auth.NewSignIn(a.DB, sessions, a.Config, options.IsRedirectURIAllowed, a.Now),
+		Accounts:   account.NewService(a.DB, a.Now),
+		Settings:   settings.NewService(a.DB, a.Now),
 		Properties: property.NewService(a.DB, a.Now),
-		Feed: a.Feed,
-		Hub: signalr.NewHub(a.Config.Database.URL),
+		Feed:       a.Feed,
+		Hub:        signalr.NewHub(a.Config.Database.URL),
 	}, nil
 }

@@ -23,8 +23,8 @@ const (
 	connectionIdleTimeout = time.Minute
 )
 
-// invalidValueCodes are character_not_in_repertoire, invalid_text_representation and untranslatable_character.
-var invalidValueCodes = []string{"22021", "22P02", "22P05"}
+// invalidValueCodes are the SQLSTATEs of unstorable characters, malformed literals and out-of-range dates.
+var invalidValueCodes = []string{"22021", "22P05", "22P02", "22007", "22008", "22009"}
 
 // Open connects to databaseURL with a pool of at most poolSize connections. Timestamps are read in UTC.
 func Open(databaseURL string, poolSize int) (*gorm.DB, error) {

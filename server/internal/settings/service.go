@@ -24,8 +24,8 @@ const noPermitReasonCode = "no_permit"
 
 // Service holds the operations on the settings.
 type Service struct {
-	db        *gorm.DB
-	now       func() time.Time
+	db  *gorm.DB
+	now func() time.Time
 }
 
 // NewService returns a service on db.

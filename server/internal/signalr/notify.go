@@ -14,7 +14,7 @@ const notificationChannel = "hub_notifications"
 
 // notification is the NOTIFY payload, which reaches the hub of every replica.
 type notification struct {
-	OfficerID uuid.UUID                    `json:"officerId"`
+	OfficerID uuid.UUID `json:"officerId"`
 	// Document is nil when the notification only makes the officer's connections check their sessions.
 	Document *openapi.DocumentNotification `json:"document,omitempty"`
 }

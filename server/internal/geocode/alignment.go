@@ -2,6 +2,7 @@ package geocode
 
 import (
 	"cmp"
+	"math/bits"
 	"slices"
 	"strings"
 )
@@ -13,6 +14,8 @@ const (
 	costFinalPrefix = 30
 	costInnerPrefix = 90
 	costSpacing     = 2
+	// costGap applies to extra words inside a name, so that "Rue de Lyon, Paris" is not "Rue de Paris".
+	costGap = 5
 
 	costOmittedParticle   = 5
 	costOmittedStreetType = 20
@@ -50,9 +53,25 @@ type span struct {
 	text          string
 	letters       []rune
 	abbreviations []string
+	hasDigit      bool
 }
 
 func (s span) getWords() wordSet { return 1<<s.end - 1<<s.start }
+
+// listForms returns the span's text and its abbreviations.
+func (s span) listForms() []string { return append([]string{s.text}, s.abbreviations...) }
+
+// getEditLimit returns how many typos a typed span can hold.
+func (s span) getEditLimit() int {
+	switch {
+	case len(s.letters) < 3 || s.hasDigit:
+		return 0
+	case len(s.letters) < 9:
+		return 1
+	default:
+		return 2
+	}
+}
 
 // listSpans returns the spans of words, ordered by start.
 func listSpans(words []string) []span {
@@ -64,7 +83,7 @@ func listSpans(words []string) []span {
 				break
 			}
 			text := strings.Join(words[start:end], "")
-			spans = append(spans, span{start, end, text, []rune(text), listAbbreviations(text)})
+			spans = append(spans, span{start, end, text, []rune(text), listAbbreviations(text), hasDigit(text)})
 		}
 	}
 	return spans
@@ -77,6 +96,8 @@ type name struct {
 	omissionCosts []int
 	// keywords are the words that identify the name: neither particles nor a street type.
 	keywords wordSet
+	// anchors are the keywords that are neither a number nor a street type, if there are any.
+	anchors wordSet
 }
 
 func newName(text string) name {
@@ -89,18 +110,27 @@ func newName(text string) name {
 		case isParticle(word):
 			result.omissionCosts[index] = costOmittedParticle
 		// In "Rue du Passage", only the first type is the street's own.
-		case streetTypeWords[word] && !hasStreetType:
+		case streetTypeAbbreviations[word] != "" && !hasStreetType:
 			result.omissionCosts[index], hasStreetType = costOmittedStreetType, true
 		default:
 			result.omissionCosts[index] = costOmittedKeyword
 			result.keywords |= 1 << index
+			if !isNumeric(word) && !streetTypeWords[word] {
+				result.anchors |= 1 << index
+			}
 		}
 	}
 	if result.keywords == 0 && len(words) > 0 {
 		// A name such as "Calle A" or "Le Cours" is identified by its last word.
 		result.keywords = 1 << (len(words) - 1)
 	}
+	result.anchors = cmp.Or(result.anchors, result.keywords)
 	return result
+}
+
+// isIdentifiedBy accepts an anchor, or a number with enough words around it, as in "Rue du 8".
+func (n *name) isIdentifiedBy(words wordSet) bool {
+	return words&n.anchors != 0 || (words&n.keywords != 0 && bits.OnesCount32(uint32(words)) >= 3)
 }
 
 // alignment pairs a phrase's words with a name's, in any order.
@@ -113,7 +143,7 @@ type alignment struct {
 	isApproximate bool
 }
 
-// align returns the cheapest alignment that matches one of the name's keywords.
+// align returns the cheapest alignment that identifies the name.
 func (p *phrase) align(name *name) (alignment, bool) {
 	// beams[index] holds alignments of the words before index. Each counts its unmatched name words as omitted.
 	var beams [maxWordCount + 1][]alignment
@@ -125,18 +155,21 @@ func (p *phrase) align(name *name) (alignment, bool) {
 			for _, partial := range beams[typed.start] {
 				partial.cost += word.extraCost
 				partial.extraWords |= typed.getWords()
-				partial.isApproximate = partial.isApproximate || word.extraCost >= costExtraStreetType
+				partial.isApproximate = partial.isApproximate || word.extraCost > costExtraLocality
 				beams[typed.end] = append(beams[typed.end], partial)
 			}
 		}
 		for _, target := range name.spans {
-			cost, isMatch := compareSpans(typed, target, p.words[typed.end-1].isFinal)
+			cost, isMatch := p.compareSpans(typed, target)
 			if !isMatch {
 				continue
 			}
 			for _, partial := range beams[typed.start] {
 				if partial.matchedWords&target.getWords() == 0 {
 					partial.cost += cost - sumCosts(name.omissionCosts[target.start:target.end])
+					if partial.matchedWords != 0 && partial.extraWords&(1<<(typed.start-1)) != 0 {
+						partial.cost += costGap
+					}
 					partial.matchedWords |= target.getWords()
 					partial.isApproximate = partial.isApproximate || cost > costSpacing
 					beams[typed.end] = append(beams[typed.end], partial)
@@ -146,7 +179,7 @@ func (p *phrase) align(name *name) (alignment, bool) {
 	}
 
 	for _, complete := range keepCheapest(beams[len(p.words)]) {
-		if complete.matchedWords&name.keywords != 0 && complete.cost <= maxCost {
+		if name.isIdentifiedBy(complete.matchedWords) && complete.cost <= maxCost {
 			complete.isApproximate = complete.isApproximate || name.keywords&^complete.matchedWords != 0
 			return complete, true
 		}
@@ -154,7 +187,7 @@ func (p *phrase) align(name *name) (alignment, bool) {
 	return alignment{}, false
 }
 
-func compareSpans(typed, target span, isFinal bool) (cost int, isMatch bool) {
+func (p *phrase) compareSpans(typed, target span) (cost int, isMatch bool) {
 	typedLength, targetLength := typed.end-typed.start, target.end-target.start
 	if typedLength > 1 || targetLength > 1 {
 		cost = costSpacing
@@ -162,14 +195,17 @@ func compareSpans(typed, target span, isFinal bool) (cost int, isMatch bool) {
 	if typed.text == target.text || slices.Contains(target.abbreviations, typed.text) || slices.Contains(typed.abbreviations, target.text) {
 		return cost, true
 	}
+	if p.isExactOnly {
+		return 0, false
+	}
 
-	limit := getEditLimit(typed.text)
+	limit := typed.getEditLimit()
 	toWord, toPrefix := countEdits(typed.letters, target.letters, limit)
 	// A prefix covers one word only: otherwise the words after it would count as typed.
-	isPrefix := targetLength == 1 && !hasDigit(typed.text) &&
+	isPrefix := targetLength == 1 && !typed.hasDigit &&
 		(toPrefix == 0 || (toPrefix == 1 && len(typed.letters) >= minTypoPrefixLength))
 	switch {
-	case isPrefix && toPrefix < toWord && isFinal:
+	case isPrefix && toPrefix < toWord && p.words[typed.end-1].isFinal:
 		return cost + toPrefix*costTypo + costFinalPrefix, true
 	case isPrefix && toPrefix < toWord:
 		return cost + toPrefix*costTypo + costInnerPrefix, true

@@ -35,15 +35,3 @@ func countEdits(typed, word []rune, limit int) (toWord, toPrefix int) {
 	}
 	return int(current[len(word)]), toPrefix
 }
-
-// getEditLimit returns how many typos a typed word can hold. One with a digit must be exact.
-func getEditLimit(typed string) int {
-	switch {
-	case len(typed) < 3 || hasDigit(typed):
-		return 0
-	case len(typed) < 9:
-		return 1
-	default:
-		return 2
-	}
-}

@@ -11,9 +11,10 @@ import (
 type Index struct {
 	names []name
 	// streetsByName is indexed like names.
-	streetsByName  [][]*indexedStreet
-	trigrams       trigramIndex
-	namesByKeyword map[string][]int32
+	streetsByName [][]*indexedStreet
+	trigrams      trigramIndex
+	// namesByAnchor lists names under each form of each span that holds one of their anchors.
+	namesByAnchor map[string][]int32
 	// localityWords holds the words of every locality and postcode, sorted.
 	localityWords []string
 }
@@ -26,7 +27,7 @@ type indexedStreet struct {
 
 // NewIndex indexes streets, which must not change afterwards.
 func NewIndex(streets []Street) *Index {
-	index := &Index{trigrams: trigramIndex{namesByTrigram: map[string][]int32{}}, namesByKeyword: map[string][]int32{}}
+	index := &Index{trigrams: trigramIndex{namesByTrigram: map[string][]int32{}}, namesByAnchor: map[string][]int32{}}
 	nameIndexes := map[string]int{}
 	localityWords := map[string]bool{}
 	for streetIndex := range streets {
@@ -50,10 +51,11 @@ func (i *Index) addName(name name) int {
 	i.names = append(i.names, name)
 	i.streetsByName = append(i.streetsByName, nil)
 	i.trigrams.add(name.words)
-	for wordIndex, word := range name.words {
-		if name.keywords&(1<<wordIndex) != 0 {
-			stem := getStem(word)
-			i.namesByKeyword[stem] = append(i.namesByKeyword[stem], int32(nameIndex))
+	for _, span := range name.spans {
+		if span.getWords()&name.anchors != 0 {
+			for _, form := range span.listForms() {
+				i.namesByAnchor[form] = append(i.namesByAnchor[form], int32(nameIndex))
+			}
 		}
 	}
 	return nameIndex
@@ -92,15 +94,3 @@ func listSpellings(text string) []string {
 }
 
 func foldText(text string) string { return strings.Join(splitWords(text), " ") }
-
-// getStem removes a joined street type, so that "bergstrasse", "bergstr" and "berg" share a key.
-func getStem(word string) string {
-	for _, ending := range compoundEndings {
-		for _, form := range []string{ending, streetTypeAbbreviations[ending]} {
-			if stem, found := strings.CutSuffix(word, form); found && stem != "" {
-				return stem
-			}
-		}
-	}
-	return word
-}

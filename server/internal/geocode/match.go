@@ -84,17 +84,19 @@ func newStreetMatch(street *indexedStreet, phrase *phrase, alignment alignment) 
 // Locate returns an address's position only when its street and house number match exactly, allowing
 // for case, accents, abbreviations and word order, and no other street fits as well.
 func (i *Index) Locate(text string) (point orb.Point, isExact bool) {
-	words := readQuery(text, i.localityWords)
+	phrases := listNumberedPhrases(readQuery(text, i.localityWords))
 	var names []int32
-	for _, word := range words {
-		names = append(names, i.namesByKeyword[getStem(word.text)]...)
-	}
-	if len(names) == 0 {
-		return orb.Point{}, false
+	for _, phrase := range phrases {
+		phrase.isExactOnly = true
+		for _, span := range phrase.spans {
+			for _, form := range span.listForms() {
+				names = append(names, i.namesByAnchor[form]...)
+			}
+		}
 	}
 	slices.Sort(names)
 
-	matches := i.matchStreets(listNumberedPhrases(words), slices.Compact(names))
+	matches := i.matchStreets(phrases, slices.Compact(names))
 	matches = slices.DeleteFunc(matches, func(match streetMatch) bool { return match.isApproximate })
 	if len(matches) == 0 || matches[0].address == nil {
 		return orb.Point{}, false

@@ -13,6 +13,9 @@ const (
 // numberSuffixes are the words that can follow a house number, besides a single letter.
 var numberSuffixes = []string{"bis", "ter", "quater"}
 
+// unitWords introduce a part of a building, which maps do not record.
+var unitWords = strings.Fields("flat apt apartment unit suite appt appartement bat batiment lot wohnung whg piso dpto depto")
+
 // queryWord is a word of a query, with what it means when a street's name lacks it.
 type queryWord struct {
 	text      string
@@ -29,21 +32,26 @@ type phrase struct {
 	// houseNumber is in the form that getNumberKey returns.
 	houseNumber   string
 	isNumberFirst bool
+	// isExactOnly skips the search for typos and prefixes, which is most of the work.
+	isExactOnly bool
 }
 
 // readQuery splits text into words and looks each one up in localityWords, which is sorted.
 func readQuery(text string, localityWords []string) []queryWord {
-	texts := splitWords(text)
+	texts := removeUnit(splitWords(text))
 	texts = texts[:min(len(texts), maxWordCount)]
 	words := make([]queryWord, len(texts))
 	for index, text := range texts {
 		word := queryWord{text: text, isFinal: index == len(texts)-1}
-		word.localities = findLocalities(word, localityWords)
+		var isWholeLocality bool
+		word.localities, isWholeLocality = findLocalities(word, localityWords)
 		switch {
 		case isParticle(text):
 			word.extraCost = costExtraParticle
-		case len(word.localities) > 0, hasDigit(text) && len(text) >= minPostcodeLength:
+		case isWholeLocality, hasDigit(text) && len(text) >= minPostcodeLength:
 			word.extraCost = costExtraLocality
+		case len(word.localities) > 0:
+			word.extraCost = costExtraLocality + costFinalPrefix
 		case streetTypeWords[text]:
 			word.extraCost = costExtraStreetType
 		default:
@@ -54,17 +62,27 @@ func readQuery(text string, localityWords []string) []queryWord {
 	return words
 }
 
-func findLocalities(word queryWord, localityWords []string) []string {
+// removeUnit drops the likes of "Flat 2" and "Bât. C".
+func removeUnit(texts []string) []string {
+	for index := 1; index < len(texts); index++ {
+		if slices.Contains(unitWords, texts[index-1]) && (startsWithDigit(texts[index]) || len(texts[index]) == 1) {
+			return slices.Delete(texts, index-1, index+1)
+		}
+	}
+	return texts
+}
+
+func findLocalities(word queryWord, localityWords []string) (localities []string, isWhole bool) {
 	start, isExact := slices.BinarySearch(localityWords, word.text)
 	if isExact {
-		return localityWords[start : start+1]
+		return localityWords[start : start+1], true
 	}
 	canBePrefix := word.isFinal && len(word.text) >= minLocalityPrefixLength && !hasDigit(word.text)
 	end := start
 	for canBePrefix && end < len(localityWords) && strings.HasPrefix(localityWords[end], word.text) {
 		end++
 	}
-	return localityWords[start:end]
+	return localityWords[start:end], false
 }
 
 func newPhrase(words []queryWord) *phrase {

@@ -1,6 +1,7 @@
 package geocode
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 	"unicode"
@@ -73,7 +74,7 @@ var compoundEndings = []string{"strasse", "platz"}
 
 // listAbbreviations returns the short forms of word.
 func listAbbreviations(word string) []string {
-	abbreviations := strings.Fields(streetTypeAbbreviations[word] + " " + wordAbbreviations[word])
+	abbreviations := strings.Fields(cmp.Or(streetTypeAbbreviations[word], wordAbbreviations[word]))
 	for _, ending := range compoundEndings {
 		if stem, found := strings.CutSuffix(word, ending); found && stem != "" {
 			abbreviations = append(abbreviations, stem+streetTypeAbbreviations[ending])

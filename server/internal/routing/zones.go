@@ -1,6 +1,9 @@
 package routing
 
 import (
+	"cmp"
+	"slices"
+
 	"gonum.org/v1/gonum/graph"
 	"gonum.org/v1/gonum/graph/simple"
 	"gonum.org/v1/gonum/graph/topo"
@@ -27,7 +30,7 @@ func findMainStates(roadGraph *Graph, roads *roadNetwork) []int32 {
 	}
 
 	var largest []graph.Node
-	for _, component := range topo.TarjanSCC(turns) {
+	for _, component := range sortComponents(topo.TarjanSCC(turns)) {
 		if len(component) > max(1, len(largest)) {
 			largest = component
 		}
@@ -37,6 +40,16 @@ func findMainStates(roadGraph *Graph, roads *roadNetwork) []int32 {
 		mainStates[index] = int32(node.ID())
 	}
 	return mainStates
+}
+
+// sortComponents orders components and their nodes by ID. gonum's own order varies between runs.
+func sortComponents(components [][]graph.Node) [][]graph.Node {
+	compareNodes := func(a, b graph.Node) int { return cmp.Compare(a.ID(), b.ID()) }
+	for _, component := range components {
+		slices.SortFunc(component, compareNodes)
+	}
+	slices.SortFunc(components, func(a, b []graph.Node) int { return compareNodes(a[0], b[0]) })
+	return components
 }
 
 // assignZones groups the segments outside the main network that meet away from it.
@@ -64,7 +77,7 @@ func assignZones(roadGraph *Graph, roads *roadNetwork, mainStates []int32) {
 	}
 
 	zonesBySegment := make([]zoneID, len(roads.segments))
-	for index, component := range topo.ConnectedComponents(contacts) {
+	for index, component := range sortComponents(topo.ConnectedComponents(contacts)) {
 		for _, node := range component {
 			zonesBySegment[node.ID()] = mainZone + 1 + zoneID(index)
 		}

@@ -1,3 +1,4 @@
+import { AppError } from '../domain/appError';
 import { drawStamp } from './photoStamp';
 
 const PHOTO_LONG_EDGE = 2048;
@@ -46,8 +47,10 @@ function decodeImage(skia, bytes) {
   const image = skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (image === null) {
-    const error = new Error(`Cannot decode ${bytes.length} bytes as an image.`);
-    throw Object.assign(error, { code: 'unreadable_image' });
+    throw new AppError(
+      'unreadable_image',
+      `Cannot decode ${bytes.length} bytes as an image`,
+    );
   }
   return image;
 }

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { spacing } from '../../theme';
+import { usePrintDocument } from '../printer/usePrintDocument';
+import { useCorrection } from './useCorrection';
+import { useShareDocument } from './useShareDocument';
+
+/** The bottom bar of an issued document. */
+export function DocumentActions({ document, isPdfCached }) {
+  const { t } = useTranslation('document');
+  const isOnline = useIsOnline();
+  const { sharePdf, shareLink } = useShareDocument(document);
+  const { canCorrect, openCorrection } = useCorrection(document);
+  const { printDocument, isPrinting, printFailureSheet } =
+    usePrintDocument(document);
+  const canDownload = isOnline && Boolean(document.number);
+
+  return (
+    <>
+      <View style={styles.secondaryActions}>
+        <Button
+          variant="text"
+          isCompact
+          icon="document-outline"
+          label={t('share.pdf')}
+          disabled={!canDownload && !isPdfCached}
+          isLoading={sharePdf.isRunning}
+          onPress={sharePdf.run}
+        />
+        <Button
+          variant="text"
+          isCompact
+          icon="link-outline"
+          label={t('share.link')}
+          disabled={!canDownload}
+          isLoading={shareLink.isRunning}
+          onPress={shareLink.run}
+        />
+        {canCorrect && (
+          <Button
+            variant="text"
+            isCompact
+            icon="create-outline"
+            label={t('createCorrection')}
+            onPress={openCorrection}
+          />
+        )}
+      </View>
+      <Button
+        icon="print-outline"
+        label={t('print')}
+        isLoading={isPrinting}
+        onPress={() => printDocument()}
+      />
+      {printFailureSheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondaryActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    marginVertical: -spacing.sm,
+    marginHorizontal: -spacing.sm,
+  },
+});

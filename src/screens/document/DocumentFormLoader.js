@@ -1,0 +1,78 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo, useState } from 'react';
+import {
+  createCorrectionValues,
+  getFormValues,
+} from '../../domain/documentContent';
+import { useDraft } from '../../hooks/useDraft';
+import {
+  useCaseHistoryQuery,
+  useDocumentQuery,
+  usePropertyQuery,
+} from '../../store/localQueries';
+import { UnavailableRecordScreen } from './UnavailableRecordScreen';
+
+/** Renders `Form` with the first values that it is given, so that autosaves do not render it again. */
+function InitializedForm({
+  Form,
+  property,
+  draft,
+  sourceDocument,
+  correctedCaseEvents,
+}) {
+  const [initialProps] = useState(() => ({
+    draft,
+    sourceDocument,
+    initialValues: draft
+      ? getFormValues(draft)
+      : correctedCaseEvents &&
+        createCorrectionValues(sourceDocument, correctedCaseEvents),
+  }));
+  return useMemo(
+    () => <Form property={property} {...initialProps} />,
+    [Form, initialProps, property],
+  );
+}
+
+/**
+ * Loads what the route's `params` name, then renders `Form` with these props:
+ * - `property`;
+ * - `draft`, when a draft is reopened;
+ * - `sourceDocument`, when a new document corrects, escalates or lifts one;
+ * - `initialValues`, those of the draft or of the corrected document.
+ */
+export function DocumentFormLoader({ title, params, Form }) {
+  const {
+    propertyId,
+    draftId,
+    correctedDocumentId,
+    escalatedSummonsId,
+    liftedSummonsId,
+  } = params;
+  const sourceId = correctedDocumentId ?? escalatedSummonsId ?? liftedSummonsId;
+  const draft = useDraft(draftId);
+  const propertyQuery = usePropertyQuery(propertyId);
+  const sourceQuery = useDocumentQuery(sourceId ?? skipToken);
+  const historyQuery = useCaseHistoryQuery(
+    correctedDocumentId ? propertyId : skipToken,
+  );
+  const incompleteQuery = [
+    propertyQuery,
+    sourceId && sourceQuery,
+    correctedDocumentId && historyQuery,
+  ].find(query => query && !query.data);
+
+  if (incompleteQuery) {
+    return <UnavailableRecordScreen title={title} query={incompleteQuery} />;
+  }
+  return (
+    <InitializedForm
+      key={draftId}
+      Form={Form}
+      property={propertyQuery.data}
+      draft={draft}
+      sourceDocument={sourceQuery.data}
+      correctedCaseEvents={historyQuery.data?.events}
+    />
+  );
+}

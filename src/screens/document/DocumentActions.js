@@ -13,8 +13,7 @@ export function DocumentActions({ document, isPdfCached }) {
   const isOnline = useIsOnline();
   const { sharePdf, shareLink } = useShareDocument(document);
   const { canCorrect, openCorrection } = useCorrection(document);
-  const { printDocument, isPrinting, printFailureSheet } =
-    usePrintDocument(document);
+  const { printDocument, isPrinting } = usePrintDocument(document);
   const canDownload = isOnline && Boolean(document.number);
 
   return (
@@ -54,7 +53,6 @@ export function DocumentActions({ document, isPdfCached }) {
         isLoading={isPrinting}
         onPress={() => printDocument()}
       />
-      {printFailureSheet}
     </>
   );
 }

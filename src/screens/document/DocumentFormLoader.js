@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo, useState } from 'react';
+import { createElement, useMemo, useState } from 'react';
 import {
   createCorrectionValues,
   getFormValues,
@@ -29,7 +29,7 @@ function InitializedForm({
         createCorrectionValues(sourceDocument, correctedCaseEvents),
   }));
   return useMemo(
-    () => <Form property={property} {...initialProps} />,
+    () => createElement(Form, { property, ...initialProps }),
     [Form, initialProps, property],
   );
 }

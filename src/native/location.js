@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import { waitAtMost } from '../sync/concurrency';
 
 const WATCH_OPTIONS = {
   enableHighAccuracy: true,
@@ -9,6 +10,10 @@ const WATCH_OPTIONS = {
 };
 /** iOS ignores the intervals and reports every second. */
 const MIN_FIX_INTERVAL_MS = 4000;
+const FIX_TIMEOUT_MS = 20000;
+
+/** A lost signal is routine indoors: the watch goes on, and callers check the age of their fix. */
+function ignoreError() {}
 
 /** Creates `services.location`. */
 export function createLocation() {
@@ -20,31 +25,55 @@ export function createLocation() {
     locationProvider: 'playServices',
   });
 
-  return {
-    /** Keep one watch at a time: the library reuses a watch ID that is still active. */
-    watchPosition(listener) {
-      let lastTimestamp = -Infinity;
+  // All listeners share one watch: with several, the library reuses a watch ID that is still active.
+  const listeners = new Set();
+  let watchId = null;
+  let lastTimestamp = -Infinity;
 
-      function reportFix({ coords, timestamp }) {
-        if (Math.abs(timestamp - lastTimestamp) >= MIN_FIX_INTERVAL_MS) {
-          lastTimestamp = timestamp;
-          listener({
-            lat: coords.latitude,
-            lon: coords.longitude,
-            accuracyMeters: coords.accuracy,
-            timestamp,
-          });
-        }
+  function reportFix({ coords, timestamp }) {
+    if (Math.abs(timestamp - lastTimestamp) < MIN_FIX_INTERVAL_MS) {
+      return;
+    }
+    lastTimestamp = timestamp;
+    const fix = {
+      lat: coords.latitude,
+      lon: coords.longitude,
+      accuracyMeters: coords.accuracy,
+      timestamp,
+    };
+    listeners.forEach(listener => listener(fix));
+  }
+
+  function watchPosition(listener) {
+    listeners.add(listener);
+    lastTimestamp = -Infinity;
+    watchId ??= Geolocation.watchPosition(
+      reportFix,
+      ignoreError,
+      WATCH_OPTIONS,
+    );
+    return () => {
+      listeners.delete(listener);
+      if (listeners.size === 0) {
+        Geolocation.clearWatch(watchId);
+        watchId = null;
       }
+    };
+  }
 
-      // A lost signal is routine indoors, and the watch goes on. The caller sees its last fix age.
-      const ignoreError = () => {};
-      const watchId = Geolocation.watchPosition(
-        reportFix,
-        ignoreError,
-        WATCH_OPTIONS,
-      );
-      return () => Geolocation.clearWatch(watchId);
-    },
-  };
+  /** The library's own `getCurrentPosition` ignores its timeout on Google Play services. */
+  async function getCurrentPosition() {
+    let stopWatching;
+    const nextFix = new Promise(resolve => {
+      stopWatching = watchPosition(resolve);
+    });
+    const fix = await waitAtMost(nextFix, FIX_TIMEOUT_MS);
+    stopWatching();
+    if (!fix) {
+      throw new Error(`No position fix within ${FIX_TIMEOUT_MS} ms`);
+    }
+    return fix;
+  }
+
+  return { getCurrentPosition, watchPosition };
 }

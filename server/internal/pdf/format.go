@@ -7,13 +7,18 @@ import (
 	"aplomb/server/internal/openapi"
 )
 
-// formatDate formats the calendar date of date, without a time zone conversion.
-func (b *builder) formatDate(date time.Time) string {
+// FormatDate formats the calendar date of date in language, without a time zone conversion.
+func FormatDate(date time.Time, language openapi.Language) string {
+	messages := getCatalog(language)
 	day := fmt.Sprint(date.Day())
 	if date.Day() == 1 {
-		day = b.messages.firstDayOfMonth
+		day = messages.firstDayOfMonth
 	}
-	return fmt.Sprintf("%s %s %d", day, b.messages.months[date.Month()-1], date.Year())
+	return fmt.Sprintf("%s %s %d", day, messages.months[date.Month()-1], date.Year())
+}
+
+func (b *builder) formatDate(date time.Time) string {
+	return FormatDate(date, b.settings.DocumentLanguage)
 }
 
 // formatTime formats instant in the organisation's time zone. The zero time gives "".

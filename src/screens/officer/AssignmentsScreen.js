@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Button,
+  List,
+  Pill,
+  Screen,
+  useSheets,
+} from '../../components';
+import { RowCard } from '../../components/RowCard';
+import { useZonesQuery } from '../../store/listQueries';
+import { useAssignmentActions } from './useAssignmentActions';
+
+function CoveragePill({ unassignedCount }) {
+  const { t } = useTranslation('officer');
+  return unassignedCount > 0 ? (
+    <Pill
+      tone="warning"
+      icon="alert-circle"
+      label={t('assignments.unassignedCount', { count: unassignedCount })}
+    />
+  ) : (
+    <Pill
+      tone="success"
+      icon="checkmark-circle"
+      label={t('assignments.allAssigned')}
+    />
+  );
+}
+
+export function AssignmentsScreen() {
+  const { t } = useTranslation('officer');
+  const sheets = useSheets();
+  const query = useZonesQuery();
+  const { changeZone, chooseAndTransfer } = useAssignmentActions();
+
+  function showZoneMenu(zone) {
+    return sheets.showMenu({
+      title: t('assignments.zone', { zone }),
+      items: [
+        {
+          icon: 'person-add-outline',
+          label: t('assignments.assign'),
+          onPress: () => changeZone('assign', zone),
+        },
+        {
+          icon: 'person-remove-outline',
+          label: t('assignments.unassign'),
+          onPress: () => changeZone('unassign', zone),
+        },
+      ],
+    });
+  }
+
+  return (
+    <Screen
+      title={t('assignments.title')}
+      footer={
+        <Button
+          variant="outline"
+          icon="swap-horizontal-outline"
+          label={t('transfer.start')}
+          disabled={!query.data}
+          onPress={chooseAndTransfer}
+        />
+      }
+    >
+      <List
+        items={query.data}
+        keyExtractor={zone => zone.name}
+        error={query.error}
+        onRefresh={query.refetch}
+        header={<AppText variant="secondary">{t('assignments.hint')}</AppText>}
+        empty={{
+          icon: 'map-outline',
+          title: t('assignments.emptyTitle'),
+          message: t('assignments.emptyMessage'),
+        }}
+        renderItem={zone => (
+          <RowCard
+            icon="map-outline"
+            title={t('assignments.zone', { zone: zone.name })}
+            subtitle={t('propertyCount', { count: zone.propertyCount })}
+            accessory={<CoveragePill unassignedCount={zone.unassignedCount} />}
+            onPress={() => showZoneMenu(zone.name)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

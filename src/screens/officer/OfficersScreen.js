@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Chip, ChipRow, List, Screen } from '../../components';
+import { RowCard } from '../../components/RowCard';
+import { SearchHeader } from '../../components/SearchHeader';
+import { matchesSearch } from '../../domain/matchesSearch';
+import { useOfficersQuery } from '../../store/listQueries';
+import { getOfficerStatus, OFFICER_STATUS_APPEARANCES } from './officerStatus';
+import { OfficerStatusPill } from './OfficerStatusPill';
+import { useOfficerText } from './useOfficerText';
+
+const FILTERS = ['all', ...Object.keys(OFFICER_STATUS_APPEARANCES)];
+
+const matchesFilter = (officer, filter) =>
+  filter === 'all' || getOfficerStatus(officer) === filter;
+
+export function OfficersScreen({ navigation }) {
+  const { t } = useTranslation('officer');
+  const { formatPosition } = useOfficerText();
+  const query = useOfficersQuery();
+  const [searchText, setSearchText] = useState('');
+  const [selectedFilter, setSelectedFilter] = useState('all');
+
+  const matchingOfficers = query.data?.filter(({ fullName, badgeNo, email }) =>
+    matchesSearch(`${fullName} ${badgeNo} ${email}`, searchText),
+  );
+  const listOfficers = filter =>
+    matchingOfficers?.filter(officer => matchesFilter(officer, filter));
+
+  return (
+    <Screen
+      title={t('list.title')}
+      footer={
+        <Button
+          icon="person-add-outline"
+          label={t('list.invite')}
+          onPress={() => navigation.navigate('OfficerForm')}
+        />
+      }
+    >
+      <SearchHeader
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('list.search')}
+      />
+      <ChipRow>
+        {FILTERS.map(filter => (
+          <Chip
+            key={filter}
+            label={t(`list.filters.${filter}`)}
+            count={listOfficers(filter)?.length}
+            isSelected={filter === selectedFilter}
+            onPress={() => setSelectedFilter(filter)}
+          />
+        ))}
+      </ChipRow>
+      <List
+        items={listOfficers(selectedFilter)}
+        error={query.error}
+        searchText={searchText}
+        onRefresh={query.refetch}
+        empty={{
+          icon: 'people-outline',
+          title: t('list.emptyTitle'),
+          message: t('list.emptyMessage'),
+        }}
+        renderItem={officer => (
+          <RowCard
+            icon="person-outline"
+            tone={officer.active ? 'primary' : 'neutral'}
+            title={officer.fullName}
+            subtitle={formatPosition(officer)}
+            accessory={<OfficerStatusPill officer={officer} />}
+            onPress={() =>
+              navigation.navigate('OfficerDetail', { officerId: officer.id })
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

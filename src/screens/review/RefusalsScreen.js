@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components';
+import { PagedList } from '../../components/PagedList';
+import { RowCard } from '../../components/RowCard';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRefusalsInfiniteQuery } from '../../store/reviewQueries';
+
+export function RefusalsScreen({ navigation }) {
+  const { t } = useTranslation('review');
+  const { formatDate } = useFormatters();
+  const query = useRefusalsInfiniteQuery({});
+
+  function formatSubtitle({ type, address, refusedAt, officer }) {
+    const subject = [type && t(`common:documentTypes.${type}`), address];
+    return [
+      subject.filter(Boolean).join(' · '),
+      `${formatDate(refusedAt)} · ${officer.fullName}`,
+    ].join('\n');
+  }
+
+  return (
+    <Screen title={t('refusals.title')}>
+      <PagedList
+        query={query}
+        keyExtractor={refusal => refusal.documentId + refusal.refusedAt}
+        empty={{
+          icon: 'checkmark-done-outline',
+          title: t('refusals.emptyTitle'),
+          message: t('refusals.emptyMessage'),
+        }}
+        renderItem={refusal => (
+          <RowCard
+            icon="alert-circle-outline"
+            tone="danger"
+            title={refusal.provisionalNumber ?? t('refusals.noNumber')}
+            subtitle={formatSubtitle(refusal)}
+            onPress={() => navigation.navigate('RefusalDetail', { refusal })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

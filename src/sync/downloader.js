@@ -45,7 +45,7 @@ export async function readFeedState(executor) {
 /** Follows the change feed. Calls of the returned function must not overlap. */
 export function createDownloader(
   context,
-  { onAccountChanged, onAssignedSaved, onRestored },
+  { onAccountChanged, onAssignedSaved, withUploadsPaused },
 ) {
   const { database, client, clock, officerId, observer } = context;
 
@@ -124,7 +124,6 @@ export function createDownloader(
       await writeSyncState(transaction, 'feed', INITIAL_FEED_STATE);
     });
     observer.dataChanged(['Record', 'Outbox']);
-    onRestored();
   }
 
   return async function downloadChanges() {
@@ -134,7 +133,7 @@ export function createDownloader(
       if (error.status !== 410) {
         throw error;
       }
-      await resetAfterRestore();
+      await withUploadsPaused(resetAfterRestore);
       await followFeed();
     }
   };

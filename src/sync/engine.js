@@ -12,19 +12,32 @@ const POLL_INTERVAL_MS = 60000;
 export function createSyncEngine(context, { token, onAccountChanged }) {
   const { services, observer } = context;
   let conditions = { isOnline: false, isActive: false };
+  let areUploadsPaused = false;
   let pollTimer;
   let failureCount = 0;
 
   const uploader = createUploader(context, {
     // Uploads continue in the background for as long as the system allows.
-    canSend: () => conditions.isOnline,
+    canSend: () => conditions.isOnline && !areUploadsPaused,
     onSynced: () => download(),
   });
+
+  /** Runs `task` once the uploads in flight have ended, so that no reply lands on what it changes. */
+  async function withUploadsPaused(task) {
+    areUploadsPaused = true;
+    try {
+      await uploader.sendAll();
+      await task();
+    } finally {
+      areUploadsPaused = false;
+      uploader.sendAll();
+    }
+  }
 
   const downloadChanges = createDownloader(context, {
     onAccountChanged,
     onAssignedSaved: () => downloadHistories(),
-    onRestored: () => uploader.sendAll(),
+    withUploadsPaused,
   });
 
   const hub = createHub({
@@ -93,13 +106,19 @@ export function createSyncEngine(context, { token, onAccountChanged }) {
   async function setConditions(nextConditions) {
     conditions = nextConditions;
     schedulePoll();
-    await (isInForeground()
-      ? syncNow()
-      : Promise.all([hub.disconnect(), uploader.sendAll()]));
+    if (isInForeground()) {
+      await syncNow();
+    } else {
+      // Not awaited: a connection attempt that hangs would hold up sign-out.
+      hub.disconnect();
+      await uploader.sendAll();
+    }
   }
 
   async function waitUntilIdle() {
-    await sync();
+    // A download can queue uploads, after a restore, and an upload starts a download.
+    await download();
+    await uploader.sendAll();
     await download();
     await downloadHistories();
   }

@@ -8,7 +8,7 @@ import {
 } from '../storage/outbox';
 import { getPhotoPath } from '../storage/photoFiles';
 import { saveProperties } from '../storage/properties';
-import { saveRecords } from '../storage/records';
+import { getRecord, saveRecords } from '../storage/records';
 import { createCoalescedTask } from './concurrency';
 
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
@@ -44,12 +44,15 @@ export function createUploader(context, { canSend, onSynced }) {
     return postPhoto(client, JSON.parse(body), filePart);
   }
 
-  function send(item) {
-    // A record has a number here only when it is sent again after a restore.
-    const { entity, path, id, body, record } = item;
-    return entity === 'photo'
-      ? sendPhoto(item)
-      : postRecord(client, { path, id, body, reclaimNumber: record.number });
+  async function sendRecord({ id, path, body }) {
+    // A restored server may have lost the document, and its number may be on paper.
+    const document = await getRecord(database, 'document', id);
+    return postRecord(client, {
+      path,
+      id,
+      body,
+      reclaimNumber: document?.number,
+    });
   }
 
   function saveReply({ entity }, record) {
@@ -64,6 +67,7 @@ export function createUploader(context, { canSend, onSynced }) {
   /** Resolves once the item is synced or failed; rejects if it has to be sent again. */
   async function settle(item) {
     try {
+      const send = item.entity === 'photo' ? sendPhoto : sendRecord;
       await saveReply(item, await send(item));
       onSynced();
     } catch (error) {

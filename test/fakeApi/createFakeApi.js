@@ -48,7 +48,7 @@ function delay(delayMs, signal) {
  * The API in memory, with one officer for each role. `test/contract/` keeps it in line with the
  * Go server. Its switches are `latencyMs`, `setOffline` and `refuse`.
  */
-export function createFakeApi({ clock = Date } = {}) {
+export function createFakeApi({ clock = { now: () => Date.now() } } = {}) {
   const store = new Store(clock);
   store.put('settings', createSettings(), { id: 'settings-1' });
   createProfiles().forEach(profile =>

@@ -14,7 +14,7 @@ import { SelectedPropertyPanel } from './SelectedPropertyPanel';
 import { useFilteredProperties } from './useFilteredProperties';
 import { useMapMarkers } from './useMapMarkers';
 
-const INITIALLY_VISIBLE_COUNT = 24;
+const INITIALLY_VISIBLE_COUNT = 8;
 const CLUSTER_ZOOM_FACTOR = 3;
 // About 300 m. Below this height, a cluster lists its properties instead of zooming.
 const MIN_ZOOMABLE_LAT_DELTA = 0.003;

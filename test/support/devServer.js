@@ -1,0 +1,80 @@
+import { execFile, spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+const runCommand = promisify(execFile);
+
+const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+const LISTENING_PATTERN = /Dev server listening on (\S+)\n/;
+
+/** Compiles `server/dev` to `binaryPath`. */
+export async function buildDevServer(binaryPath) {
+  await runCommand('go', ['build', '-o', binaryPath, './dev'], {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, CGO_ENABLED: '0' },
+  });
+}
+
+function getDatabaseUrl(databaseName) {
+  const url = new URL(process.env.DATABASE_URL ?? 'postgres:///postgres');
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+/**
+ * Starts the dev server on a free port, with a new database on the `DATABASE_URL`
+ * server. `stop` ends it and removes its data.
+ * @param {string} binaryPath From `buildDevServer`.
+ * @param {Record<string, string>} [environment] Such as `{SEED: 'logins'}`.
+ */
+export async function startDevServer(binaryPath, environment = {}) {
+  const databaseName = `aplomb_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = getDatabaseUrl(databaseName);
+  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'aplomb-server-'));
+  const child = spawn(binaryPath, {
+    env: {
+      ...process.env,
+      PORT: '0',
+      DATABASE_URL: databaseUrl,
+      DATABASE_POOL_SIZE: '5',
+      DATA_DIRECTORY: dataDirectory,
+      ...environment,
+    },
+  });
+  const closePromise = once(child, 'close');
+  let output = '';
+
+  async function stop() {
+    child.kill('SIGKILL');
+    await closePromise;
+    await rm(dataDirectory, { recursive: true });
+    await runCommand('dropdb', [
+      '--if-exists',
+      '--force',
+      `--maintenance-db=${getDatabaseUrl('postgres')}`,
+      databaseName,
+    ]);
+  }
+
+  const urlPromise = new Promise(resolve => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', chunk => {
+        output += chunk;
+        const match = LISTENING_PATTERN.exec(output);
+        if (match) {
+          resolve(match[1]);
+        }
+      });
+    }
+  });
+  const url = await Promise.race([urlPromise, closePromise.then(() => null)]);
+  if (!url) {
+    await stop().catch(() => {});
+    throw new Error(`The dev server exited before it listened:\n${output}`);
+  }
+  return { url, databaseUrl, getOutput: () => output, stop };
+}

@@ -20,7 +20,6 @@ export function listDocumentPhotos(document, { photos, events }) {
     const isLost = events.some(
       event =>
         event.type === 'photoLost' &&
-        event.documentId === document.id &&
         event.photoId === reference.id &&
         isInEffect(event),
     );

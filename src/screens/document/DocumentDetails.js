@@ -3,13 +3,13 @@ import { AppText, Card, Pill, ScrollContent } from '../../components';
 import { isInEffect } from '../../domain/followUp';
 import { ComplianceContent } from '../compliance/ComplianceContent';
 import { ReportContent } from '../report/ReportContent';
+import { ReviewSection } from '../review/ReviewSection';
 import { SignatureImage } from '../signature/SignatureImage';
 import { LiftingContent } from '../summons/LiftingContent';
 import { SummonsContent } from '../summons/SummonsContent';
 import { SourceDocumentBanners } from './DocumentLinkBanner';
 import { DocumentPhotosCard } from './DocumentPhotosCard';
 import { IssuanceCard } from './IssuanceCard';
-import { ReviewBanner } from './ReviewBanner';
 import { ShareLinksCard } from './ShareLinksCard';
 import { SignedPaperCard } from './SignedPaperCard';
 
@@ -29,7 +29,7 @@ export function DocumentDetails({ document, photos, signedPaperPhotos }) {
 
   return (
     <ScrollContent>
-      {document.review && <ReviewBanner review={document.review} />}
+      <ReviewSection document={document} />
       <SourceDocumentBanners content={document} />
       <Card
         title={t('details.content')}

@@ -2,9 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Screen, SegmentedControl } from '../../components';
+import { Screen, SegmentedControl } from '../../components';
 import {
-  isPhotoOutstanding,
   listDocumentPhotos,
   listSignedPaperPhotos,
 } from '../../domain/documentPhotos';
@@ -17,7 +16,7 @@ import { DocumentDetails } from './DocumentDetails';
 import { DocumentHeading } from './DocumentHeading';
 import { DocumentLinkBanner } from './DocumentLinkBanner';
 import { DocumentPaper } from './DocumentPaper';
-import { ReviewBanner } from './ReviewBanner';
+import { DocumentNotices } from './DocumentNotices';
 
 const TABS = ['paper', 'details'];
 const EMPTY_HISTORY = { documents: [], events: [], photos: [] };
@@ -33,8 +32,6 @@ export function IssuedDocument({ document }) {
     document.propertyId,
   );
   const photos = listDocumentPhotos(document, history);
-  const outstandingCount = photos.filter(isPhotoOutstanding).length;
-  const showDetails = () => setTab('details');
 
   return (
     <Screen
@@ -60,18 +57,11 @@ export function IssuedDocument({ document }) {
           value={tab}
           onChange={setTab}
         />
-        {tab === 'paper' && document.review && (
-          <ReviewBanner review={document.review} onPress={showDetails} />
-        )}
-        {tab === 'paper' && Boolean(number) && outstandingCount > 0 && (
-          <Banner
-            tone="warning"
-            icon="images"
-            title={t('photos.incomplete', {
-              number: photos.length - outstandingCount,
-              count: photos.length,
-            })}
-            onPress={showDetails}
+        {tab === 'paper' && (
+          <DocumentNotices
+            document={document}
+            photos={photos}
+            onShowDetails={() => setTab('details')}
           />
         )}
       </View>

@@ -1,1 +1,7 @@
-export const mapRoutes = [];
+import { RoutePlanScreen } from '../../screens/route/RoutePlanScreen';
+import { RouteScreen } from '../../screens/route/RouteScreen';
+
+export const mapRoutes = [
+  { name: 'Route', component: RouteScreen },
+  { name: 'RoutePlan', component: RoutePlanScreen },
+];

@@ -2097,6 +2097,7 @@ components:
       required: [id, file]
       properties:
         id: { type: string, format: uuid }
+        fileName: { type: string, description: Overrides the name of the file part. }
         file: { type: string, format: binary }
     ImportState: { type: string, enum: [uploaded, running, done, failed] }
     ImportPhase: { type: string, enum: [reading, locating, saving] }
@@ -2153,10 +2154,17 @@ components:
         keepDistantPoints: { type: boolean, description: Import points that are far from all the others., x-go-type-skip-optional-pointer: true }
     ImportColumn:
       type: object
-      required: [name, samples]
+      required: [name, firstValue, samples]
       properties:
         name: { type: string, description: Unique within the file. }
-        samples: { type: array, items: { type: string } }
+        firstValue: { type: string, description: The cell of the first row of data. }
+        samples: { type: array, description: The first distinct values., items: { type: string } }
+    ImportRowPreview:
+      type: object
+      required: [row, text]
+      properties:
+        row: { type: integer }
+        text: { type: string }
     EncodingChoice:
       type: object
       required: [encoding, text]
@@ -2171,9 +2179,10 @@ components:
         table: { $ref: '#/components/schemas/ImportTable' }
     ImportTable:
       type: object
-      required: [rowCount, columns, mapping]
+      required: [rowCount, leadingRows, columns, mapping]
       properties:
         rowCount: { type: integer }
+        leadingRows: { type: array, description: 'The first rows, titles included.', items: { $ref: '#/components/schemas/ImportRowPreview' } }
         sheets: { type: array, items: { type: string } }
         columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
         mapping: { $ref: '#/components/schemas/ImportMapping' }

@@ -1789,6 +1789,8 @@ export interface components {
         ImportUpload: {
             /** Format: uuid */
             id: string;
+            /** @description Overrides the name of the file part. */
+            fileName?: string;
             /** Format: binary */
             file: string;
         };
@@ -1852,7 +1854,14 @@ export interface components {
         ImportColumn: {
             /** @description Unique within the file. */
             name: string;
+            /** @description The cell of the first row of data. */
+            firstValue: string;
+            /** @description The first distinct values. */
             samples: string[];
+        };
+        ImportRowPreview: {
+            row: number;
+            text: string;
         };
         EncodingChoice: {
             encoding: string;
@@ -1866,6 +1875,8 @@ export interface components {
         };
         ImportTable: {
             rowCount: number;
+            /** @description The first rows, titles included. */
+            leadingRows: components["schemas"]["ImportRowPreview"][];
             sheets?: string[];
             columns: components["schemas"]["ImportColumn"][];
             mapping: components["schemas"]["ImportMapping"];

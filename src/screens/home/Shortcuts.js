@@ -3,28 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
 import { usePermission } from '../../hooks/usePermission';
-import { useProfile } from '../../hooks/useProfile';
 import { joinDetails } from '../../i18n/joinDetails';
-import { useSignatureRequestsQuery } from '../../store/localQueries';
 import { makeStyles, radius, spacing, TOUCH_TARGET_SIZE } from '../../theme';
+import { useSignatureRequestList } from '../report/useSignatureRequestList';
 
 /** A signer always has the entry; an author has it once they have sent a report. */
 function useSignatureShortcut() {
-  const { id: officerId } = useProfile();
-  const canSign = usePermission('signReport');
-  const { data: requests = [] } = useSignatureRequestsQuery();
-  const shortcut = { icon: 'pencil-outline', route: 'SignatureRequests' };
-  if (canSign) {
-    return {
-      ...shortcut,
-      name: 'toSign',
-      count: requests.filter(({ status }) => status === 'pending').length,
-    };
-  }
+  const { t } = useTranslation('home');
+  const {
+    canSign,
+    requests = [],
+    awaitingRequests = [],
+  } = useSignatureRequestList();
+  const count = awaitingRequests.length;
+  const authorLabel = t(
+    count > 0 ? 'report:requests.returned' : 'shortcuts.signatures',
+  );
+  const label = joinDetails(
+    canSign ? t('report:requests.toSign') : authorLabel,
+    count,
+  );
   return (
-    requests.some(({ author }) => author.id === officerId) && {
-      ...shortcut,
-      name: 'signatures',
+    (canSign || requests.length > 0) && {
+      label,
+      icon: 'pencil-outline',
+      route: 'SignatureRequests',
     }
   );
 }
@@ -35,25 +38,33 @@ export function Shortcuts() {
   const navigation = useNavigation();
   const shortcuts = [
     usePermission('supervise') && {
-      name: 'overview',
+      label: t('shortcuts.overview'),
       icon: 'stats-chart-outline',
       route: 'Overview',
     },
-    { name: 'routePlan', icon: 'trail-sign-outline', route: 'RoutePlan' },
-    { name: 'reportSite', icon: 'flag-outline', route: 'SiteForm' },
+    {
+      label: t('shortcuts.routePlan'),
+      icon: 'trail-sign-outline',
+      route: 'RoutePlan',
+    },
+    {
+      label: t('shortcuts.reportSite'),
+      icon: 'flag-outline',
+      route: 'SiteForm',
+    },
     useSignatureShortcut(),
   ].filter(Boolean);
   return (
     <View style={styles.row}>
-      {shortcuts.map(({ name, icon, route, count }) => (
+      {shortcuts.map(({ label, icon, route }) => (
         <Touchable
-          key={name}
+          key={route}
           onPress={() => navigation.navigate(route)}
           style={styles.shortcut}
         >
           <Icon name={icon} size={18} color="primary" />
           <AppText variant="secondaryStrong" color="primary">
-            {joinDetails(t(`shortcuts.${name}`), count)}
+            {label}
           </AppText>
         </Touchable>
       ))}

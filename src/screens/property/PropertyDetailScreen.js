@@ -6,6 +6,8 @@ import {
   WORK_STOPPED_APPEARANCE,
 } from '../../components';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { PropertyPhotoStrip } from '../photo/PropertyPhotoStrip';
+import { useAddPropertyPhoto } from '../photo/useAddPropertyPhoto';
 import { PermitBanner } from './PermitBanner';
 import { PropertyActionGrid } from './PropertyActionGrid';
 import { PropertyFactsCard } from './PropertyFactsCard';
@@ -15,6 +17,7 @@ import { RegistrationBanner } from './RegistrationBanner';
 function PropertyDetail({ property }) {
   const { t } = useTranslation('property');
   const { syncNow } = useSyncStatus();
+  const photoCapture = useAddPropertyPhoto(property.id);
   const isMerged = property.registration === 'merged';
   return (
     <Screen title={t('title')}>
@@ -31,10 +34,15 @@ function PropertyDetail({ property }) {
         {!isMerged && (
           <>
             <PermitBanner property={property} />
-            <PropertyActionGrid propertyId={property.id} />
+            <PropertyActionGrid
+              propertyId={property.id}
+              onAddPhoto={photoCapture.addPhoto}
+            />
+            <PropertyPhotoStrip propertyId={property.id} />
           </>
         )}
       </ScrollContent>
+      {photoCapture.element}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import {
   useCreatePropertyMutation,
   useUpdatePropertyMutation,
 } from '../../store/registerMutations';
+import { OfficerPickerField } from '../officer/OfficerPickerField';
 import { MapPinField } from './MapPinField';
 import { PropertyLoader } from './PropertyLoader';
 import { useRegisterForm } from './useRegisterForm';
@@ -114,6 +115,7 @@ function PropertyForm({ property }) {
         {...getFieldProps('developerName', 'briefcase-outline')}
         inputProps={NAME_INPUT_PROPS}
       />
+      <OfficerPickerField name="assignedOfficerIds" />
     </FormScreen>
   );
 }

@@ -48,7 +48,7 @@ export function PropertySummary({ property }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   text: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   address: { flex: 1 },

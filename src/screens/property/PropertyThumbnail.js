@@ -1,12 +1,16 @@
 import { View } from 'react-native';
 import { Icon } from '../../components';
 import { makeStyles, radius } from '../../theme';
+import { PhotoThumbnail } from '../photo/PhotoThumbnail';
 
 const SIZE = 64;
 
 /** The property's cover photo, or a building icon when it has none. */
 export function PropertyThumbnail({ property }) {
   const styles = useStyles();
+  if (property.coverPhotoId) {
+    return <PhotoThumbnail photoId={property.coverPhotoId} size={SIZE} />;
+  }
   return (
     <View style={styles.tile}>
       <Icon

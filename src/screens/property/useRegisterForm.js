@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import {
   showToast,
   useSaveFailure,
+  useSheets,
   useUnsavedChangesGuard,
 } from '../../components';
 import { omitBlankValues } from '../../domain/validation';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-
-const CONFLICT_STATUS = 409;
 
 /**
  * The form of a record that is saved online and carries a revision. When another
@@ -25,6 +25,8 @@ export function useRegisterForm({
   fieldMessages,
   onSaved,
 }) {
+  const { t } = useTranslation('property');
+  const sheets = useSheets();
   const navigation = useNavigation();
   const { syncNow } = useSyncStatus();
   const form = useForm({ values, resetOptions: { keepDirtyValues: true } });
@@ -34,15 +36,23 @@ export function useRegisterForm({
   );
   const showSaveFailure = useSaveFailure(form, fieldMessages);
 
+  async function showConflict() {
+    await syncNow();
+    await sheets.showFailure({
+      icon: 'people-outline',
+      title: t('form.conflict.title'),
+      message: t('form.conflict.message'),
+    });
+  }
+
   async function onSubmit(formValues) {
     let record;
     try {
       record = await save(omitBlankValues(formValues));
     } catch (error) {
-      if (error.status === CONFLICT_STATUS) {
-        syncNow();
-      }
-      await showSaveFailure(error);
+      await (error.code === 'stale_revision'
+        ? showConflict()
+        : showSaveFailure(error));
       return;
     }
     showToast(savedMessage);

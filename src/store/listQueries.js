@@ -9,7 +9,9 @@ export const {
   useDocumentPagesInfiniteQuery,
   usePropertyPagesInfiniteQuery,
 } = remoteApi
-  .enhanceEndpoints({ addTagTypes: ['Officer', 'Zone', 'Document'] })
+  .enhanceEndpoints({
+    addTagTypes: ['Officer', 'Zone', 'Document', 'Property'],
+  })
   .injectEndpoints({
     endpoints: build => ({
       officers: build.query({
@@ -26,6 +28,9 @@ export const {
         ...definePagedQuery('/documents'),
         providesTags: ['Document'],
       }),
-      propertyPages: build.infiniteQuery(definePagedQuery('/properties')),
+      propertyPages: build.infiniteQuery({
+        ...definePagedQuery('/properties'),
+        providesTags: ['Property'],
+      }),
     }),
   });

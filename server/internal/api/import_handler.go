@@ -37,8 +37,10 @@ func readImportUpload(reader *multipart.Reader) (importer.Upload, error) {
 		switch part.FormName() {
 		case "id":
 			upload.ID, _ = uuid.ParseBytes(content) // An invalid ID stays nil and is refused below.
+		case "fileName": // React Native percent-encodes the name of a file part.
+			upload.FileName = string(content)
 		case "file":
-			upload.FileName, upload.Data = part.FileName(), content
+			upload.FileName, upload.Data = cmp.Or(upload.FileName, part.FileName()), content
 		}
 	}
 	switch {

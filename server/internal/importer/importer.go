@@ -67,10 +67,11 @@ func Inspect(data []byte, source openapi.ImportSource) (openapi.ImportTable, err
 		return openapi.ImportTable{}, err
 	}
 	return openapi.ImportTable{
-		RowCount: len(file.Rows),
-		Sheets:   file.Sheets,
-		Columns:  describeColumns(file),
-		Mapping:  openapi.ImportMapping{Source: describeSource(file, source.Encoding), Columns: suggestColumns(file)},
+		RowCount:    len(file.Rows),
+		LeadingRows: describeLeadingRows(file),
+		Sheets:      file.Sheets,
+		Columns:     describeColumns(file),
+		Mapping:     openapi.ImportMapping{Source: describeSource(file, source.Encoding), Columns: suggestColumns(file)},
 	}, nil
 }
 

@@ -9,8 +9,10 @@ import (
 )
 
 const (
-	maxHeaderBytes = 150
-	sampleRowCount = 200
+	maxHeaderBytes  = 150
+	sampleRowCount  = 200
+	maxSampleCount  = 3
+	maxSampleLength = 80
 )
 
 // statusesByText lists the status values that need no question, as foldText spells them.
@@ -114,7 +116,6 @@ func assignRoles(file *table.Table) map[role]string {
 
 // describeColumns gives each column its first distinct values.
 func describeColumns(file *table.Table) []openapi.ImportColumn {
-	const maxSampleCount, maxSampleLength = 3, 80
 	columns := make([]openapi.ImportColumn, len(file.Columns))
 	for index, column := range file.Columns {
 		samples := []string{}
@@ -124,7 +125,16 @@ func describeColumns(file *table.Table) []openapi.ImportColumn {
 				samples = append(samples, text)
 			}
 		}
-		columns[index] = openapi.ImportColumn{Name: column.Name, Samples: samples}
+		columns[index] = openapi.ImportColumn{Name: column.Name, FirstValue: truncateText(file.Rows[0].Text(index), maxSampleLength), Samples: samples}
 	}
 	return columns
+}
+
+func describeLeadingRows(file *table.Table) []openapi.ImportRowPreview {
+	previews := make([]openapi.ImportRowPreview, len(file.LeadingRows))
+	for index, row := range file.LeadingRows {
+		cells := slices.DeleteFunc(slices.Clone(row.Cells), isBlank)
+		previews[index] = openapi.ImportRowPreview{Row: row.Number, Text: truncateText(strings.Join(cells, " · "), maxSampleLength)}
+	}
+	return previews
 }

@@ -12,6 +12,7 @@ import (
 const (
 	headerSearchRowCount = 50
 	minKnownHeaderCount  = 2
+	leadingDataRowCount  = 5
 )
 
 var (
@@ -40,6 +41,7 @@ func buildTable(rows []Row, options Options) (*Table, error) {
 	}
 
 	headers := rows[headerIndex:dataIndex]
+	leadingRows := slices.Clone(rows[:min(len(rows), dataIndex+leadingDataRowCount, headerSearchRowCount)])
 	// A file joined from several, or saved from a printed layout, repeats its header.
 	dataRows := slices.DeleteFunc(rows[dataIndex:], func(row Row) bool { return slices.Equal(row.Cells, headers[0].Cells) })
 	if len(dataRows) == 0 {
@@ -51,6 +53,7 @@ func buildTable(rows []Row, options Options) (*Table, error) {
 	return &Table{
 		Columns:      nameColumns(headers),
 		Rows:         dataRows,
+		LeadingRows:  leadingRows,
 		HeaderRow:    headers[0].Number,
 		FirstDataRow: dataRows[0].Number,
 	}, nil

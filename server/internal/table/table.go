@@ -56,8 +56,10 @@ type Row struct {
 
 // Table is the data of a CSV file or of one worksheet.
 type Table struct {
-	Columns      []Column
-	Rows         []Row
+	Columns []Column
+	Rows    []Row
+	// LeadingRows holds the title and header rows, and the first rows of data.
+	LeadingRows  []Row
 	HeaderRow    int
 	FirstDataRow int
 	Sheet        string

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldCard, PickerButton, useField } from '../../components';
+import { ColumnSheet } from './ColumnSheet';
+import { listMissingFields } from './importFields';
+
+/** Its value lists the names of the columns that make up one field. */
+export function ColumnField({ name, isJoinable = false, columns }) {
+  const { t } = useTranslation('import');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {
+    value: names = [],
+    onChange,
+    error,
+  } = useField({
+    name,
+    validate: (value, values) =>
+      listMissingFields(values).includes(name)
+        ? t(`columns.missing.${name}`)
+        : undefined,
+  });
+  const label = t(`fields.${name}`);
+  const example = names
+    .map(columnName => columns.find(column => column.name === columnName))
+    .map(column => column.firstValue)
+    .filter(Boolean)
+    .join(' ');
+
+  return (
+    <FieldCard
+      isNested
+      label={label}
+      isRequired={name === 'parcelRef'}
+      hint={example && t('columns.example', { example })}
+      error={error}
+    >
+      <PickerButton
+        label={label}
+        text={names.join(' + ')}
+        placeholder={t('columns.notImported')}
+        isInvalid={Boolean(error)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <ColumnSheet
+          title={label}
+          columns={columns}
+          names={names}
+          isJoinable={isJoinable}
+          onChange={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </FieldCard>
+  );
+}

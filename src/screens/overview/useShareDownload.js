@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { useSheets } from '../../components';
+import { createId } from '../../domain/id';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useWorkspace } from '../../hooks/useWorkspace';
+
+/**
+ * Returns `shareDownload({method?, path, body?, fileName, mimeType})`, which
+ * saves a reply of the server and opens the share sheet on it. A failure offers Retry.
+ */
+export function useShareDownload() {
+  const { t } = useTranslation('overview');
+  const { client, directory, services } = useWorkspace();
+  const sheets = useSheets();
+  const { isRunning, runTask } = useExclusiveTask();
+
+  async function downloadAndShare({ fileName, mimeType, ...request }) {
+    const filePath = `${directory}/transfers/${createId()}`;
+    try {
+      await client.download({ ...request, filePath, contentType: mimeType });
+      await services.share.shareFile({ path: filePath, mimeType, fileName });
+    } finally {
+      await services.files.remove(filePath);
+    }
+  }
+
+  async function shareDownload(options) {
+    try {
+      await runTask(() => downloadAndShare(options));
+    } catch (error) {
+      const title = t('export.failed');
+      if (await sheets.showFailure({ title, error, canRetry: true })) {
+        await shareDownload(options);
+      }
+    }
+  }
+
+  return { shareDownload, isDownloading: isRunning };
+}

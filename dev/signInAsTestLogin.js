@@ -30,9 +30,17 @@ async function fetchRedirectUrl(url) {
   return new URL(location, url);
 }
 
+/** Plays the system browser: resolves to the URL that the server finally redirects to. */
+async function followAuthorizeUrl(authorizeUrl, key) {
+  const { email } = getTestLogin(key);
+  const loginUrl = await fetchRedirectUrl(new URL(authorizeUrl));
+  loginUrl.searchParams.set('email', email);
+  const callbackUrl = await fetchRedirectUrl(loginUrl);
+  return (await fetchRedirectUrl(callbackUrl)).href;
+}
+
 /** Runs the real sign-in flow on a dev server, and resolves to the API's `Session`. */
 async function signInAsTestLogin(serverUrl, key) {
-  const { email } = getTestLogin(key);
   const codeVerifier = randomBytes(32).toString('base64url');
   const authorizeUrl = new URL('/auth/authorize', serverUrl);
   authorizeUrl.search = new URLSearchParams({
@@ -43,10 +51,7 @@ async function signInAsTestLogin(serverUrl, key) {
     state: randomBytes(16).toString('base64url'),
   });
 
-  const loginUrl = await fetchRedirectUrl(authorizeUrl);
-  loginUrl.searchParams.set('email', email);
-  const callbackUrl = await fetchRedirectUrl(loginUrl);
-  const { searchParams } = await fetchRedirectUrl(callbackUrl);
+  const { searchParams } = new URL(await followAuthorizeUrl(authorizeUrl, key));
   if (searchParams.has('error')) {
     throw new Error(`Sign-in as ${key} failed: ${searchParams.get('error')}`);
   }
@@ -68,4 +73,4 @@ async function signInAsTestLogin(serverUrl, key) {
   return response.json();
 }
 
-module.exports = { getTestLogin, signInAsTestLogin };
+module.exports = { followAuthorizeUrl, getTestLogin, signInAsTestLogin };

@@ -35,6 +35,7 @@ export class AppDriver {
   async signOut() {
     await this.openProfile();
     await this.press(this.t('profile:signOut.action'));
+    await expect(this.getButton(this.t('signIn:signIn'))).toBeVisible();
   }
 
   /** Waits until Home's badge reads Synced. It also works while Home is covered. */

@@ -16,8 +16,8 @@ import { useMapMarkers } from './useMapMarkers';
 
 const INITIALLY_VISIBLE_COUNT = 8;
 const CLUSTER_ZOOM_FACTOR = 3;
-// About 300 m. Below this height, a cluster lists its properties instead of zooming.
-const MIN_ZOOMABLE_LAT_DELTA = 0.003;
+// About 500 m. In a smaller region, a cluster lists its properties instead of zooming.
+const MIN_ZOOMABLE_DELTA = 0.0045;
 
 function LoadedPropertyMap({
   filter,
@@ -45,7 +45,10 @@ function LoadedPropertyMap({
   const [selection, setSelection] = useState(null);
 
   function pressMarker(cluster) {
-    if (cluster.property || region.latDelta < MIN_ZOOMABLE_LAT_DELTA) {
+    if (
+      cluster.property ||
+      Math.min(region.latDelta, region.lonDelta) < MIN_ZOOMABLE_DELTA
+    ) {
       setSelection(cluster);
       return;
     }

@@ -13,7 +13,8 @@ import {
   useUpdatePropertyMutation,
 } from '../../store/registerMutations';
 import { OfficerPickerField } from '../officer/OfficerPickerField';
-import { MapPinField } from './MapPinField';
+import { AddressField } from '../route/AddressField';
+import { MapPinField, useSetPin } from './MapPinField';
 import { PropertyLoader } from './PropertyLoader';
 import { useRegisterForm } from './useRegisterForm';
 
@@ -41,6 +42,11 @@ function getFormMode(property) {
     return 'create';
   }
   return property.registration === 'reported' ? 'confirm' : 'edit';
+}
+
+/** Choosing a suggestion also moves the pin. */
+function PinnedAddressField(props) {
+  return <AddressField onPick={useSetPin()} {...props} />;
 }
 
 function PropertyForm({ property }) {
@@ -80,7 +86,7 @@ function PropertyForm({ property }) {
       onSubmit={onSubmit}
     >
       <OnlineOnlyBanner />
-      <TextField
+      <PinnedAddressField
         {...getFieldProps('address', 'home-outline')}
         requiredMessage={t('form.addressRequired')}
       />

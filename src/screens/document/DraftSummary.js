@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '../../components';
+import { joinDetails } from '../../i18n/joinDetails';
 import { spacing } from '../../theme';
 
 /** The first line of a form: its property, and whether it is saved as a draft. */
@@ -10,7 +11,7 @@ export function DraftSummary({ property, isSaved }) {
   return (
     <View style={styles.row}>
       <AppText variant="secondary" style={styles.property}>
-        {[property.address, property.parcelRef].filter(Boolean).join(' · ')}
+        {joinDetails(property.address, property.parcelRef)}
       </AppText>
       {isSaved && <Icon name="checkmark" size={16} color="textSecondary" />}
       {isSaved && <AppText variant="secondary">{t('draft.saved')}</AppText>}

@@ -12,6 +12,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { usePermission } from '../../hooks/usePermission';
 import { useProblemMessage } from '../../hooks/useProblemMessage';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { joinDetails } from '../../i18n/joinDetails';
 import {
   useRevokeShareMutation,
   useSharesQuery,
@@ -61,7 +62,10 @@ function ShareLinkRow({ share }) {
       title={t(`links.${status}`, {
         date: formatDate(share.revokedAt ?? share.expiresAt),
       })}
-      subtitle={`${share.officer.fullName} · ${formatDateTime(share.createdAt)}`}
+      subtitle={joinDetails(
+        share.officer.fullName,
+        formatDateTime(share.createdAt),
+      )}
       accessory={
         canRevoke && (
           <Button

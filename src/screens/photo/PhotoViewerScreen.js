@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery } from 'react-native-zoom-toolkit';
 import { AppText, IconButton, Pill, PillRow } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinDetails } from '../../i18n/joinDetails';
 import { spacing } from '../../theme';
 import { FittedPhoto } from './FittedPhoto';
 import { MediaScreen } from './MediaScreen';
@@ -16,10 +17,10 @@ function PhotoDescription({ photo }) {
   const { t } = useTranslation('photo');
   const { formatDateTime } = useFormatters();
   const statusAppearance = PHOTO_STATUS_APPEARANCES[photo.syncStatus];
-  const details = [
+  const details = joinDetails(
     photo.takenAt && formatDateTime(photo.takenAt),
     photo.officer?.fullName,
-  ].filter(Boolean);
+  );
 
   return (
     <View style={styles.description}>
@@ -29,7 +30,7 @@ function PhotoDescription({ photo }) {
         </AppText>
       )}
       <AppText variant="secondary" color="onHeaderSecondary" align="center">
-        {details.join(' · ')}
+        {details}
       </AppText>
       <PillRow>
         {photo.signedPaper && (

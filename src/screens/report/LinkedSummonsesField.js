@@ -4,6 +4,7 @@ import { CheckboxListField } from '../../components';
 import { getDisplayNumber, isSummons } from '../../domain/documentTypes';
 import { isInEffect } from '../../domain/followUp';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useCaseHistoryQuery } from '../../store/localQueries';
 
 export function LinkedSummonsesField({ propertyId }) {
@@ -34,7 +35,10 @@ export function LinkedSummonsesField({ propertyId }) {
       options={summonses.map(summons => ({
         value: summons.id,
         label: getDisplayNumber(summons),
-        description: `${t(`common:documentTypes.${summons.type}`)} · ${formatDate(summons.issuedAt)}`,
+        description: joinDetails(
+          t(`common:documentTypes.${summons.type}`),
+          formatDate(summons.issuedAt),
+        ),
       }))}
     />
   );

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card, List, ListRow, Screen } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { joinDetails } from '../../i18n/joinDetails';
 import { RequestStatusPill } from './RequestStatusPill';
 import { useSignatureRequestList } from './useSignatureRequestList';
 
@@ -40,7 +41,10 @@ export function SignatureRequestsScreen({ navigation }) {
             <ListRow
               icon="document-text-outline"
               title={request.snapshot.address}
-              subtitle={`${formatDayAndMonth(request.requestedAt)} · ${request.officer.fullName}`}
+              subtitle={joinDetails(
+                formatDayAndMonth(request.requestedAt),
+                request.officer.fullName,
+              )}
               accessory={<RequestStatusPill request={request} />}
               style={styles.row}
             />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useSettingsRevisionQuery } from '../../store/localQueries';
 import { LockedField } from '../document/LockedField';
 
@@ -14,10 +15,10 @@ export function SummonsContent({ content }) {
     code =>
       settings?.reasons.find(reason => reason.code === code)?.label ?? code,
   );
-  const deadline = [
+  const deadline = joinDetails(
     t('common:dayCount', { count: content.deadlineDays }),
     t('dueOn', { date: formatDate(content.dueOn) }),
-  ].join(' · ');
+  );
 
   return (
     <RowGroup>

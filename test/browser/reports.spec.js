@@ -48,8 +48,8 @@ test('a report is sent for signature, returned, revised and signed', async ({
   await expect(app.getText('Returned by Awa Diallo')).toBeVisible();
 
   await switchOfficer(app, 'control');
-  await app.pressRow('Signatures');
-  await app.pressRow(/Returned/);
+  await app.pressRow('Returned');
+  await app.pressRow(/Lucas Moreau.*Returned/);
   await app.press('Edit as a draft');
   await app.fill('Findings', 'A 3 m wall is built on the boundary.');
   await finalizeForm(app, 'requestSignature');

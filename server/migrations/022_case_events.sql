@@ -15,5 +15,6 @@ CREATE TABLE case_events (
 CREATE INDEX case_events_property_id_idx ON case_events (property_id);
 CREATE INDEX case_events_document_id_idx ON case_events (document_id) WHERE document_id IS NOT NULL;
 CREATE INDEX case_events_signature_request_id_idx ON case_events (signature_request_id) WHERE signature_request_id IS NOT NULL;
+CREATE INDEX case_events_photo_id_idx ON case_events (photo_id) WHERE photo_id IS NOT NULL;
 CREATE TRIGGER case_events_immutable BEFORE UPDATE OR DELETE OR TRUNCATE ON case_events
   FOR EACH STATEMENT EXECUTE FUNCTION reject_statement();

@@ -1,20 +1,24 @@
 package api
 
 import (
-	"context"
+	"github.com/sethvargo/go-limiter"
 
-	"github.com/gin-gonic/gin"
-
-	"aplomb/server/internal/problem"
+	"aplomb/server/internal/caseevent"
+	"aplomb/server/internal/casefile"
+	"aplomb/server/internal/document"
+	"aplomb/server/internal/documentpdf"
+	"aplomb/server/internal/photo"
+	"aplomb/server/internal/share"
 )
 
 // RecordsHandler serves documents, photos, case events and shares.
-type RecordsHandler struct{}
-
-// registerPublicPages adds the pages that need no token.
-func (h *RecordsHandler) registerPublicPages(router gin.IRouter) {}
-
-// recordInvalidRequest is the invalidRequestHook.
-func (h *RecordsHandler) recordInvalidRequest(ctx context.Context, route string, body []byte, cause *problem.Error) error {
-	return nil
+type RecordsHandler struct {
+	Documents  *document.Service
+	PDFs       *documentpdf.Service
+	Photos     *photo.Service
+	CaseEvents *caseevent.Service
+	CaseFiles  *casefile.Service
+	Shares     *share.Service
+	// PublicRateLimit counts the requests for public pages by client address.
+	PublicRateLimit limiter.Store
 }

@@ -1,0 +1,2 @@
+// Package recordstest tests documents, photos, case events and shares through the HTTP API.
+package recordstest

@@ -1,14 +1,31 @@
 -- +goose Up
 CREATE EXTENSION IF NOT EXISTS unaccent;
 
+-- The next two functions run for every imported row, and are four times faster in PL/pgSQL than as SQL functions
+-- that cannot be inlined. They fix their search_path, because pg_restore calls them with an empty one.
+
 -- Lowercase, unaccented words separated by single spaces.
-CREATE FUNCTION normalize_search_text(value text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
-  RETURN btrim(regexp_replace(lower(unaccent('unaccent', value)), '[[:space:][:punct:]]+', ' ', 'g'));
+-- +goose StatementBegin
+CREATE FUNCTION normalize_search_text(value text) RETURNS text LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
+SET search_path FROM CURRENT AS $$
+BEGIN
+  RETURN btrim(regexp_replace(lower(unaccent('unaccent', value) COLLATE "default"), '[[:space:][:punct:]]+', ' ', 'g'));
+END
+$$;
+-- +goose StatementEnd
 
 -- The words of the address and the parcel reference, plus the parcel reference without separators.
-CREATE FUNCTION build_search_vector(address text, normalized_parcel_ref text) RETURNS tsvector LANGUAGE sql IMMUTABLE PARALLEL SAFE
+-- +goose StatementBegin
+CREATE FUNCTION build_search_vector(address text, parcel_ref text) RETURNS tsvector LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
+SET search_path FROM CURRENT AS $$
+DECLARE
+  parcel_words text := normalize_search_text(parcel_ref);
+BEGIN
   RETURN array_to_tsvector(array_remove(string_to_array(
-    normalize_search_text(address) || ' ' || normalized_parcel_ref || ' ' || replace(normalized_parcel_ref, ' ', ''), ' '), ''));
+    concat_ws(' ', normalize_search_text(address), parcel_words, replace(parcel_words, ' ', '')), ' '), ''));
+END
+$$;
+-- +goose StatementEnd
 
 -- Matches a prefix of every word, or a prefix of a parcel reference that is typed with other separators.
 -- Normalisation removes the characters that have a meaning in a tsquery. Text without a word matches nothing.
@@ -40,8 +57,7 @@ CREATE TABLE properties (
   history_revision bigint NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
-  search_vector tsvector NOT NULL
-    GENERATED ALWAYS AS (build_search_vector(address, normalize_search_text(coalesce(parcel_ref, '')))) STORED,
+  search_vector tsvector NOT NULL GENERATED ALWAYS AS (build_search_vector(address, parcel_ref)) STORED,
   CONSTRAINT properties_parcel_ref_unique UNIQUE (parcel_ref),
   CHECK ((lat IS NULL) = (lon IS NULL)),
   CHECK ((registration = 'registered') = (parcel_ref IS NOT NULL)),

@@ -44,11 +44,16 @@ func StartMailServer() (*MailServer, error) {
 	return mailServer, nil
 }
 
+// GetPort returns the port that the server listens on.
+func (s *MailServer) GetPort() int {
+	return s.listener.Addr().(*net.TCPAddr).Port
+}
+
 // GetEnvironment returns the configuration variables that select this server.
 func (s *MailServer) GetEnvironment() map[string]string {
 	return map[string]string{
 		"SMTP_HOST":     "127.0.0.1",
-		"SMTP_PORT":     strconv.Itoa(s.listener.Addr().(*net.TCPAddr).Port),
+		"SMTP_PORT":     strconv.Itoa(s.GetPort()),
 		"SMTP_SECURITY": "none",
 		"SMTP_FROM":     "Aplomb <aplomb@example.org>",
 	}

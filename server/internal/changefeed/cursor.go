@@ -32,28 +32,30 @@ type changeKey struct {
 	EntityID      uuid.UUID `json:"entityId"`
 }
 
-// resolveCursor returns the position that encodedCursor names, with a TargetSnapshot. Nil names the start of the feed.
-func resolveCursor(tx *gorm.DB, encodedCursor *string) (cursor, error) {
+// resolveCursor returns the position that encodedCursor names, and starts a pass unless that position is inside one.
+// Nil names the start of the feed.
+func resolveCursor(tx *gorm.DB, encodedCursor *string) (position cursor, isPassResumed bool, err error) {
 	var epoch uuid.UUID
 	var currentSnapshot string
-	err := tx.Raw("SELECT epoch, pg_current_snapshot()::text FROM change_feed_epoch").Row().Scan(&epoch, &currentSnapshot)
+	err = tx.Raw("SELECT epoch, pg_current_snapshot()::text FROM change_feed_epoch").Row().Scan(&epoch, &currentSnapshot)
 	if err != nil {
-		return cursor{}, err
+		return position, false, err
 	}
 
-	position := cursor{Epoch: epoch, PreviousSnapshot: emptySnapshot}
+	position = cursor{Epoch: epoch, PreviousSnapshot: emptySnapshot}
 	if encodedCursor != nil {
 		if position, err = decodeCursor(*encodedCursor); err != nil {
-			return cursor{}, err
+			return position, false, err
 		}
 	}
 	if position.Epoch != epoch {
-		return cursor{}, errCursorExpired
+		return position, false, errCursorExpired
 	}
-	if position.TargetSnapshot == "" {
-		position.TargetSnapshot = currentSnapshot
+	if position.TargetSnapshot != "" {
+		return position, true, nil
 	}
-	return position, nil
+	position.TargetSnapshot = currentSnapshot
+	return position, false, nil
 }
 
 func decodeCursor(encodedCursor string) (cursor, error) {

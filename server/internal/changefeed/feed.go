@@ -38,7 +38,7 @@ func (f *Feed) RegisterLoader(entityType EntityType, loader Loader) {
 func (f *Feed) ListChanges(ctx context.Context, officerID uuid.UUID, encodedCursor *string, limit int) (openapi.ChangePage, error) {
 	tx := f.db.WithContext(ctx)
 	page := openapi.ChangePage{Items: []openapi.Change{}}
-	position, err := resolveCursor(tx, encodedCursor)
+	position, isPassResumed, err := resolveCursor(tx, encodedCursor)
 	if err != nil {
 		return page, err
 	}
@@ -62,8 +62,10 @@ func (f *Feed) ListChanges(ctx context.Context, officerID uuid.UUID, encodedCurs
 		}
 	}
 
-	page.HasMore = position.TypeIndex < len(downloadOrder)
-	if !page.HasMore {
+	isPassComplete := position.TypeIndex == len(downloadOrder)
+	// A pass skips the entities that changed after its first page, so a pass of several pages is followed by another.
+	page.HasMore = !isPassComplete || isPassResumed
+	if isPassComplete {
 		position = cursor{Epoch: position.Epoch, PreviousSnapshot: position.TargetSnapshot}
 	}
 	if encodedCursor == nil {

@@ -136,7 +136,7 @@ func (s *Server) AddOfficer(role openapi.Role) *Client {
 	}
 	row.AuthIssuer, row.AuthSubject = &s.App.Config.OIDC.IssuerURL, new(row.Email)
 	require.NoError(s.t, s.DB.Create(&row).Error)
-	device := openapi.Device{ID: "device-" + suffix, Model: "Pixel 8", SystemName: "Android", SystemVersion: "15", AppVersion: "1.0.0"}
+	device := NewSessionInput("", "device-"+suffix).Device
 	session, err := s.App.Handler.CoreHandler.Sessions.Start(s.DB, row, device)
 	require.NoError(s.t, err)
 

@@ -3,6 +3,7 @@ import {
   combineSlices,
   configureStore,
 } from '@reduxjs/toolkit';
+import { trimFileCache } from '../storage/fileCache';
 import { openWorkspace } from '../sync/workspace';
 import { accountSlice } from './accountSlice';
 import { downloadSlice } from './downloadSlice';
@@ -55,6 +56,10 @@ export async function openOfficerStore(options) {
         store.dispatch(conditions.isOnline ? onOnline() : onOffline());
       }
       workspace.engine.setConditions(conditions);
+      if (conditions.isActive) {
+        // A cache that stays too large is trimmed at the next return to the foreground.
+        trimFileCache(workspace).catch(() => {});
+      }
     },
 
     async close() {

@@ -20,18 +20,21 @@ export function createCache(
     observer.dataChanged(['Property']);
   }
 
+  async function saveDocument(document) {
+    await saveRecords(database, 'document', [document]);
+    observer.dataChanged(['Record']);
+  }
+
   return {
     saveProperty,
+    saveDocument,
 
     async downloadProperty(id) {
       await fetchProperty(client, id).then(saveProperty, ignoreNotFound);
     },
 
     async downloadDocument(id) {
-      await fetchDocument(client, id).then(
-        document => saveRecords(database, 'document', [document]),
-        ignoreNotFound,
-      );
+      await fetchDocument(client, id).then(saveDocument, ignoreNotFound);
     },
 
     /** Keeps the property's history current from now on. A full disk must not prevent reading it. */

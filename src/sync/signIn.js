@@ -39,7 +39,8 @@ export async function acceptRedirect({ keychain, signInBrowser }, url) {
   if (!url?.startsWith(signInBrowser.redirectUrl)) {
     return null;
   }
-  const query = new URL(url).searchParams;
+  // React Native's URL class corrupts the query of a custom-scheme link that has a fragment.
+  const query = new URLSearchParams(/\?([^#]*)/.exec(url)?.[1] ?? '');
   const attempt = await storedSignInAttempt.read(keychain);
   if (!attempt || attempt.state !== query.get('state')) {
     return null;

@@ -3,11 +3,14 @@ const COMPONENT_TEST_PATTERN =
   '<rootDir>/(src/(components|hooks|native|navigation|screens|theme)/.*|src/App|dev/.*)\\.test\\.js$';
 
 const UNTRANSPILED_PACKAGES = [
+  '@dr.pogodin',
+  '@op-engineering',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
   '@rneui',
   '@shopify',
+  '@ungap',
   'exifreader',
   'geolib',
   'immer',

@@ -19,10 +19,11 @@ function getSyncState({
     return 'failed';
   }
   // A routine poll is not shown: the badge would flicker every minute.
-  if (isUploading || (download.isRunning && download.progress)) {
+  const isCatchingUp = !download.hasSucceeded || download.progress;
+  if (isUploading || (isCatchingUp && !download.problem)) {
     return 'syncing';
   }
-  return unsentCount > 0 || download.problem || download.progress
+  return unsentCount > 0 || download.problem
     ? 'waiting'
     : 'synced';
 }

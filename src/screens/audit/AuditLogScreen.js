@@ -4,6 +4,7 @@ import { Screen } from '../../components';
 import { PagedList } from '../../components/PagedList';
 import { RowCard } from '../../components/RowCard';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useAuditPagesInfiniteQuery } from '../../store/overviewQueries';
 import { getActionLabel, getEntryAppearance } from './auditActions';
 import { AuditEntrySheet } from './AuditEntrySheet';
@@ -21,9 +22,9 @@ export function AuditLogScreen({ route }) {
 
   function renderEntry(entry) {
     const lines = [
-      [entry.entityLabel, entry.address],
-      [formatDateTime(entry.at), entry.officerName],
-    ].map(parts => parts.filter(Boolean).join(' · '));
+      joinDetails(entry.entityLabel, entry.address),
+      joinDetails(formatDateTime(entry.at), entry.officerName),
+    ];
     return (
       <RowCard
         {...getEntryAppearance(entry)}

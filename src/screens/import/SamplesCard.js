@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, RowGroup } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
-
-const joinParts = parts => parts.filter(Boolean).join(' · ');
+import { joinDetails } from '../../i18n/joinDetails';
 
 /** The first rows as they will be saved, so that a wrong column or date order shows. */
 export function SamplesCard({ samples }) {
@@ -18,19 +17,19 @@ export function SamplesCard({ samples }) {
 
   function describeSample({ property, permit }) {
     const lines = [
-      joinParts([
+      joinDetails(
         t('samples.parcel', { parcelRef: property.parcelRef }),
         property.zone,
         formatIfPresent(formatSurface, property.surfaceM2),
         formatIfPresent(formatPercent, property.progressPct),
-      ]),
-      joinParts([
+      ),
+      joinDetails(
         property.ownerName,
         property.ownerPhone,
         property.developerName,
-      ]),
+      ),
       permit &&
-        joinParts([
+        joinDetails(
           permit.permitNo,
           t(`common:permitStatuses.${permit.status}`),
           [permit.issuedOn, permit.expiresOn]
@@ -38,7 +37,7 @@ export function SamplesCard({ samples }) {
             .map(formatDate)
             .join(' – '),
           formatIfPresent(formatSurface, permit.authorisedSurfaceM2),
-        ]),
+        ),
     ];
     return lines.filter(Boolean).join('\n');
   }

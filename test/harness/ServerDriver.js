@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { signInAsTestLogin } from '../../dev/signInAsTestLogin';
 import { addDays, getLocalDate } from '../../src/domain/deadline';
-import { createProvisionalNumber } from '../../src/domain/provisionalNumber';
-import { createSnapshot } from '../../src/domain/snapshot';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const TIME_ZONE = 'Europe/Paris';
 
 async function sendRequest(url, { method, token, body }) {
@@ -80,26 +77,6 @@ export class ServerDriver {
       lon: 5.3704,
       ownerName: 'Camille Roux',
       assignedOfficerIds: sessions.map(({ profile }) => profile.id),
-      ...fields,
-    });
-  }
-
-  /** Issues a Warning as the sworn officer, `daysAgo` days in the past, unless `fields` say otherwise. */
-  issueSummons(property, { login = 'sworn', daysAgo = 0, ...fields } = {}) {
-    return this.request(login, 'POST', '/summonses', {
-      id: randomUUID(),
-      propertyId: property.id,
-      provisionalNumber: createProvisionalNumber(),
-      issuedAt: new Date(Date.now() - daysAgo * DAY_MS).toISOString(),
-      snapshot: createSnapshot(
-        property,
-        { revision: 1 },
-        getDateFromToday(-daysAgo),
-      ),
-      type: 'warning',
-      reasons: ['no_permit'],
-      deadlineDays: 15,
-      recipientName: property.ownerName,
       ...fields,
     });
   }

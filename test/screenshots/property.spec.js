@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { expect, getDateFromToday, test } from '../harness';
+import { issueOnServer } from '../harness/documentSteps';
+
+test('Property detail', async ({ app, capture, server }) => {
+  const stoppedProperty = await server.createProperty({
+    address:
+      'Résidence des Hauts de Saint-Barthélemy, 1 Test Street, building B',
+    ownerName: 'Société civile immobilière des Hauts de Saint-Barthélemy',
+    lat: undefined,
+    lon: undefined,
+  });
+  await issueOnServer(server, 'sworn', stoppedProperty, { type: 'stoppage' });
+  await issueOnServer(server, 'sworn', await server.findProperty('AB-0412'), {
+    issuedAt: `${getDateFromToday(-17)}T10:00:00Z`,
+  });
+  await app.signIn('sworn');
+
+  await app.openProperty('18 Acacia Avenue');
+  await capture('property/detail');
+  await app.goBack();
+  await app.openProperty(stoppedProperty.address);
+  await capture('property/stopped-long-text');
+});
+
+test('Property form', async ({ app, capture, server }) => {
+  const site = await server.request('control', 'POST', '/sites', {
+    id: randomUUID(),
+    address: 'Behind 9 Quarry Close',
+    description: 'Foundations poured, no site board.',
+    lat: 43.301,
+    lon: 5.372,
+    occurredAt: new Date().toISOString(),
+  });
+  await app.signIn('supervisor');
+
+  await app.press(app.t('home:addProperty.accessibleLabel'));
+  await app.press(app.t('actions.save'));
+  await capture('property/form-errors');
+  await app.fill(app.t('property:fields.address'), '20 Acacia');
+  await expect(app.getButton(/Acacia Avenue.*Port/).first()).toBeVisible();
+  await capture('property/form-suggestions');
+  await app.goBack();
+  await capture('property/form-discard');
+  await app.pressInSheet(app.t('unsavedChanges.discard'));
+
+  await app.openProperty(site.address);
+  await capture('property/reported-site');
+  await app.goBack();
+
+  await app.openProperty('18 Acacia Avenue');
+  await app.press(app.t('property:actions.edit'));
+  await app.setDevice({ isAirplaneMode: true });
+  await capture('property/form-offline');
+  await app.press(app.t('actions.save'));
+  await capture('property/form-failure');
+});

@@ -32,7 +32,7 @@ export function Sheet({ title, onClose, children }) {
       gestureEnabled
       disableElevation
       defaultOverlayOpacity={0.55}
-      backdropProps={{ role: 'button', 'aria-label': t('actions.close') }}
+      backdropProps={{ role: 'button', 'aria-label': t('actions.dismiss') }}
       containerStyle={styles.sheet}
       indicatorStyle={styles.handle}
       onClose={() => onClose(resultRef.current)}

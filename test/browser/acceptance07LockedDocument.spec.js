@@ -1,5 +1,5 @@
 import { expect, test } from '../harness';
-import { issueOnServer, openDocument } from '../harness/documentSteps';
+import { issueOnServer, openDocument, openTab } from '../harness/documentSteps';
 
 test.use({ seed: 'logins' });
 
@@ -15,7 +15,7 @@ test('an issued summons has locked fields and offers a correction', async ({
   await app.signIn('control');
   await openDocument(app, summons);
 
-  await app.pressOption('Details');
+  await openTab(app, 'details');
   await app.getText('Three storeys.').click();
   await page.keyboard.type('Edited');
 

@@ -8,6 +8,7 @@ import {
   openDocument,
   openForm,
   takePhoto,
+  openTab,
 } from '../harness/documentSteps';
 
 test.use({ seed: 'logins' });
@@ -95,6 +96,21 @@ test('an unreadable gallery file is reported, and the others are added', async (
   await expect(app.getButton(/^Photo \d+$/)).toHaveCount(2);
 });
 
+test('a double tap in the viewer zooms in', async ({ app, page }) => {
+  await app.signIn('control');
+  await app.openProperty(property.address);
+  await app.press('Add photo');
+  await takePhoto(app);
+  await app.pressRow('Photo 1');
+  const image = page.getByRole('img', { name: 'Photo 1' }).first();
+  const getWidth = async () => (await image.boundingBox()).width;
+  await expect.poll(getWidth).toBe(page.viewportSize().width);
+
+  await page.mouse.dblclick(195, 400, { delay: 20 });
+
+  await expect.poll(getWidth).toBeGreaterThan(2 * page.viewportSize().width);
+});
+
 test('the signed paper is appended to an issued document', async ({
   app,
   server,
@@ -104,7 +120,7 @@ test('the signed paper is appended to an issued document', async ({
   });
   await app.signIn('sworn');
   await openDocument(app, report);
-  await app.pressOption('Details');
+  await openTab(app, 'details');
 
   await app.press('Add the signed paper');
   await takePhoto(app);

@@ -3,6 +3,7 @@ import {
   getCaseHistory,
   issueOnServer,
   openDocument,
+  openTab,
 } from '../harness/documentSteps';
 
 test.use({ seed: 'logins' });
@@ -48,7 +49,7 @@ test('a revoked link no longer opens the PDF', async ({
   server,
 }) => {
   await app.press('Share link');
-  await app.pressOption('Details');
+  await openTab(app, 'details');
 
   await app.press('Revoke');
   await app.pressInSheet('Revoke link');

@@ -122,6 +122,21 @@ test('after a kill, the typed text and the confirmed photo are back', async ({
   );
 });
 
+test('a new summons offers the earlier draft of its property', async ({
+  app,
+}) => {
+  await app.signIn('control');
+  await openForm(app, property, 'newSummons');
+  await app.fill('Observations', 'Three storeys.');
+  await expect(app.getText('Draft saved')).toBeVisible();
+  await app.goBack();
+  await app.press('New summons');
+
+  await app.pressRow('Continue your earlier draft');
+
+  await expect(app.getInput('Observations')).toHaveValue('Three storeys.');
+});
+
 test('leaving a summons that has no reason offers to save it', async ({
   app,
   server,

@@ -67,11 +67,20 @@ export async function openForm(app, property, action) {
   await app.press(app.t(`property:actions.${action}`));
 }
 
-/** From Home, by way of the search. */
-export async function openDocument(app, { number }) {
+/** From Home. It opens the property first, because the search covers only cached case histories. */
+export async function openDocument(app, { number, snapshot }) {
+  await app.openProperty(snapshot.address);
+  await app.goBack();
   await app.search(number);
   await app.pressRow(number);
   await expect(app.page.getByRole('heading', { name: number })).toBeVisible();
+}
+
+/** From an issued document. `tab` is a key of `document:tabs`. */
+export function openTab(app, tab) {
+  return app.page
+    .getByRole('tab', { name: app.t(`document:tabs.${tab}`) })
+    .click();
 }
 
 /** From a valid form. `finalAction` is `issue`, `submit` or `requestSignature`. */

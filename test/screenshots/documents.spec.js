@@ -6,6 +6,7 @@ import {
   openDocument,
   openForm,
   takePhoto,
+  openTab,
 } from '../harness/documentSteps';
 
 test.use({ seed: 'logins' });
@@ -67,7 +68,7 @@ test('draft and issued summons', async ({ app, capture, page }) => {
   await waitForPdf(page);
   await capture('document/issued');
   await app.press(t('document:share.link'));
-  await app.pressOption(t('document:tabs.details'));
+  await openTab(app, 'details');
   await capture('document/details');
   await app.getButton(t('document:links.revoke')).scrollIntoViewIfNeeded();
   await capture('document/links');
@@ -93,7 +94,7 @@ test('document with missing photos', async ({ app, capture, page, server }) => {
   await openDocument(app, summons);
   await waitForPdf(page);
   await capture('document/incomplete');
-  await app.pressOption(t('document:tabs.details'));
+  await openTab(app, 'details');
   await app.pressRow(t('document:photos.declareLost'));
   await capture('document/declare-lost');
   await app.pressInSheet(t('document:photos.lossConfirm'));

@@ -23,7 +23,7 @@ test('camera, strip and viewer', async ({ app, capture }) => {
   await app.fill(t('photo:caption'), 'North side, from the road');
   await capture('photo/review');
   await app.press(t('photo:review.useAndContinue'));
-  await app.setDevice({ locationPermission: 'denied', isDiskFull: true });
+  await app.setDevice({ isDiskFull: true });
   await app.press(t('photo:camera.turnTorchOn'));
   await app.press(t('photo:camera.shutter'));
   await expect(app.getText(t('photo:failure.disk_full'))).toBeVisible();
@@ -31,8 +31,17 @@ test('camera, strip and viewer', async ({ app, capture }) => {
   await app.setDevice({ isDiskFull: false, isAirplaneMode: true });
   await takePhoto(app);
   await capture('photo/strip');
+  await expect(app.getText(t('photo:added'))).toBeHidden();
   await app.pressRow('North side');
   await capture('photo/viewer');
+});
+
+test('camera without location', async ({ app, capture }) => {
+  await app.setDevice({ locationPermission: 'denied' });
+  await app.start();
+  await app.openProperty(property.address);
+  await app.press(app.t('property:actions.addPhoto'));
+  await capture('photo/camera-no-position');
 });
 
 test('photo field', async ({ app, capture }) => {

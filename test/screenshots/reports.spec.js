@@ -7,6 +7,7 @@ import {
   issueOnServer,
   openForm,
   signForm,
+  openTab,
 } from '../harness/documentSteps';
 
 const FINDINGS =
@@ -59,6 +60,7 @@ test('signature and official report', async ({ app, capture, server }) => {
   await app.setDevice({ isAirplaneMode: false });
   await app.start();
   await openForm(app, property, 'newReport');
+  await expect(app.getText(/^WRN-/)).toBeVisible();
   await capture('report/form');
   await app.fill(t('report:findings'), FINDINGS);
   await app.pressOption('WRN-');
@@ -69,7 +71,8 @@ test('signature and official report', async ({ app, capture, server }) => {
   await app.pressInSheet(t('signature:reuse.confirm'));
   await capture('report/form-signed');
   await finalizeForm(app);
-  await app.pressOption(t('document:tabs.details'));
+  await openTab(app, 'details');
+  await expect(app.getButton(/^WRN-/)).toBeVisible();
   await capture('report/details');
 });
 
@@ -146,6 +149,6 @@ test('compliance report', async ({ app, capture, server }) => {
     app.getText(t('review:outcomes.correctionRequested')),
   ).toBeVisible();
   await capture('compliance/reviewed');
-  await app.pressOption(t('document:tabs.details'));
+  await openTab(app, 'details');
   await capture('compliance/details');
 });

@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components';
+import { getFormRoute, getIssuePermission } from '../../domain/documentTypes';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePermission } from '../../hooks/usePermission';
 import { spacing } from '../../theme';
 import { usePrintDocument } from '../printer/usePrintDocument';
-import { useCorrection } from './useCorrection';
+
 import { useShareDocument } from './useShareDocument';
 
 /** The bottom bar of an issued document. */
@@ -12,9 +15,18 @@ export function DocumentActions({ document, isPdfCached }) {
   const { t } = useTranslation('document');
   const isOnline = useIsOnline();
   const { sharePdf, shareLink } = useShareDocument(document);
-  const { canCorrect, openCorrection } = useCorrection(document);
+  const navigation = useNavigation();
+  const canCorrect =
+    usePermission(getIssuePermission(document.type)) && !document.correctedById;
   const { printDocument, isPrinting } = usePrintDocument(document);
   const canDownload = isOnline && Boolean(document.number);
+
+  function openCorrection() {
+    navigation.push(getFormRoute(document.type), {
+      propertyId: document.propertyId,
+      correctedDocumentId: document.id,
+    });
+  }
 
   return (
     <>

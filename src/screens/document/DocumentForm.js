@@ -20,6 +20,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { SourceDocumentBanners } from './DocumentLinkBanner';
 import { DraftSummary } from './DraftSummary';
+import { OtherDraftBanner } from './OtherDraftBanner';
 import { useDraftAutosave } from './useDraftAutosave';
 
 /**
@@ -135,6 +136,13 @@ export function DocumentForm({
     >
       <DraftSummary property={property} isSaved={status === 'saved'} />
       <SourceDocumentBanners content={form.getValues()} />
+      {!draft && (
+        <OtherDraftBanner
+          draftId={id}
+          propertyId={property.id}
+          type={type ?? form.getValues('type')}
+        />
+      )}
       {children}
     </FormScreen>
   );

@@ -4,13 +4,19 @@ import {
   createCorrectionValues,
   getFormValues,
 } from '../../domain/documentContent';
-import { useDraft } from '../../hooks/useDraft';
+import { useDrafts } from '../../hooks/useDrafts';
 import {
   useCaseHistoryQuery,
   useDocumentQuery,
   usePropertyQuery,
 } from '../../store/localQueries';
 import { UnavailableRecordScreen } from './UnavailableRecordScreen';
+
+const SOURCE_PARAMS = [
+  'correctedDocumentId',
+  'escalatedSummonsId',
+  'liftedSummonsId',
+];
 
 /** Renders `Form` with the first values that it is given, so that autosaves do not render it again. */
 function InitializedForm({
@@ -37,20 +43,17 @@ function InitializedForm({
 /**
  * Loads what the route's `params` name, then renders `Form` with these props:
  * - `property`;
- * - `draft`, when a draft is reopened;
+ * - `draft`, when `draftId` is given or a draft already follows from the same source document;
  * - `sourceDocument`, when a new document corrects, escalates or lifts one;
  * - `initialValues`, those of the draft or of the corrected document.
  */
 export function DocumentFormLoader({ title, params, Form }) {
-  const {
-    propertyId,
-    draftId,
-    correctedDocumentId,
-    escalatedSummonsId,
-    liftedSummonsId,
-  } = params;
-  const sourceId = correctedDocumentId ?? escalatedSummonsId ?? liftedSummonsId;
-  const draft = useDraft(draftId);
+  const { propertyId, draftId, correctedDocumentId } = params;
+  const sourceParam = SOURCE_PARAMS.find(name => params[name]);
+  const sourceId = params[sourceParam];
+  const draft = useDrafts().find(({ id, values }) =>
+    sourceId ? values[sourceParam] === sourceId : id === draftId,
+  );
   const propertyQuery = usePropertyQuery(propertyId);
   const sourceQuery = useDocumentQuery(sourceId ?? skipToken);
   const historyQuery = useCaseHistoryQuery(
@@ -67,7 +70,6 @@ export function DocumentFormLoader({ title, params, Form }) {
   }
   return (
     <InitializedForm
-      key={draftId}
       Form={Form}
       property={propertyQuery.data}
       draft={draft}

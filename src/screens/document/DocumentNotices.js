@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components';
 import { isPhotoOutstanding } from '../../domain/documentPhotos';
+import { spacing } from '../../theme';
 import { REVIEW_OUTCOME_APPEARANCES } from '../review/reviewAppearances';
 import { ReviewSection } from '../review/ReviewSection';
 
@@ -13,7 +15,7 @@ export function DocumentNotices({ document, photos, onShowDetails }) {
   ).length;
 
   return (
-    <>
+    <View style={styles.notices}>
       {review ? (
         <Banner
           title={t(`review:outcomes.${review.outcome}`)}
@@ -34,6 +36,11 @@ export function DocumentNotices({ document, photos, onShowDetails }) {
           onPress={onShowDetails}
         />
       )}
-    </>
+    </View>
   );
 }
+
+// An offset, not a top margin, so that the view takes no space when there is no notice.
+const styles = StyleSheet.create({
+  notices: { gap: spacing.sm, marginHorizontal: spacing.md, top: spacing.sm },
+});

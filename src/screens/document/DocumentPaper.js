@@ -5,7 +5,7 @@ import { Button, ScrollContent } from '../../components';
 import { TicketView } from '../../components/ticket/TicketView';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
-import { makeStyles } from '../../theme';
+import { makeStyles, spacing } from '../../theme';
 
 /** Shows the PDF whose URI `pdfQuery` gives, and the ticket until that has been drawn. */
 export function DocumentPaper({ document, isDraft, pdfQuery }) {
@@ -57,6 +57,11 @@ export function DocumentPaper({ document, isDraft, pdfQuery }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   container: { flex: 1 },
-  pdf: { flex: 1, backgroundColor: colors.background },
+  pdf: {
+    flex: 1,
+    marginTop: spacing.md,
+    marginHorizontal: spacing.md,
+    backgroundColor: colors.background,
+  },
   ticket: { backgroundColor: colors.background },
 }));

@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Screen, SegmentedControl } from '../../components';
+import { View } from 'react-native';
+import { Screen } from '../../components';
 import {
   listDocumentPhotos,
   listSignedPaperPhotos,
@@ -10,19 +10,21 @@ import {
 import { isInEffect } from '../../domain/followUp';
 import { usePdfUriQuery } from '../../store/fileQueries';
 import { useCaseHistoryQuery } from '../../store/localQueries';
-import { spacing } from '../../theme';
+import { makeStyles, spacing } from '../../theme';
 import { DocumentActions } from './DocumentActions';
 import { DocumentDetails } from './DocumentDetails';
 import { DocumentHeading } from './DocumentHeading';
 import { DocumentLinkBanner } from './DocumentLinkBanner';
-import { DocumentPaper } from './DocumentPaper';
 import { DocumentNotices } from './DocumentNotices';
+import { DocumentPaper } from './DocumentPaper';
+import { DocumentTabs } from './DocumentTabs';
 
 const TABS = ['paper', 'details'];
-const EMPTY_HISTORY = { documents: [], events: [], photos: [] };
+const EMPTY_HISTORY = { events: [], photos: [] };
 
 export function IssuedDocument({ document }) {
   const { t } = useTranslation('document');
+  const styles = useStyles();
   const { id, number, photosComplete } = document;
   const [tab, setTab] = useState('paper');
   const pdfQuery = usePdfUriQuery(
@@ -51,22 +53,17 @@ export function IssuedDocument({ document }) {
           relation="correctedBy"
           documentId={document.correctedById}
         />
-        <SegmentedControl
-          label={t('tabs.label')}
-          options={TABS.map(value => ({ value, label: t(`tabs.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-        {tab === 'paper' && (
+      </View>
+      <DocumentTabs tabs={TABS} selectedTab={tab} onSelect={setTab} />
+      {tab === 'paper' && (
+        <>
           <DocumentNotices
             document={document}
             photos={photos}
             onShowDetails={() => setTab('details')}
           />
-        )}
-      </View>
-      {tab === 'paper' && (
-        <DocumentPaper document={document} pdfQuery={pdfQuery} />
+          <DocumentPaper document={document} pdfQuery={pdfQuery} />
+        </>
       )}
       {tab === 'details' && (
         <DocumentDetails
@@ -79,11 +76,11 @@ export function IssuedDocument({ document }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   heading: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    backgroundColor: colors.card,
   },
-});
+}));

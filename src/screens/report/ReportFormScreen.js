@@ -73,7 +73,7 @@ function ReportForm({ property, draft, initialValues }) {
         <SignatureField isOfficerSigning />
       ) : (
         <Banner
-          icon="pencil"
+          icon="create"
           title={t('unsignedTitle')}
           message={t('unsignedMessage')}
         />

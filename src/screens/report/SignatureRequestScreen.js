@@ -11,9 +11,11 @@ import { isInEffect } from '../../domain/followUp';
 import {
   createDraftFromRequest,
   getRevisionId,
+  isAwaitingRevision,
 } from '../../domain/signatureRequests';
 import { useActions } from '../../hooks/useActions';
 import { useDraft } from '../../hooks/useDraft';
+import { useProfile } from '../../hooks/useProfile';
 import { useSignatureRequestQuery } from '../../store/localQueries';
 import { RefusalBanner } from '../document/RefusalBanner';
 import { UnavailableRecordScreen } from '../document/UnavailableRecordScreen';
@@ -94,7 +96,8 @@ function ReviseButton({ request }) {
 export function SignatureRequestScreen({ navigation, route }) {
   const { t } = useTranslation('report');
   const query = useSignatureRequestQuery(route.params.requestId);
-  const { canSign, awaitingRequests } = useSignatureRequestList();
+  const { id: officerId } = useProfile();
+  const { canSign, requests } = useSignatureRequestList();
   const request = query.data;
 
   if (!request) {
@@ -118,8 +121,7 @@ export function SignatureRequestScreen({ navigation, route }) {
       );
     }
     const isRevisable =
-      request.status === 'returned' &&
-      awaitingRequests?.some(({ id }) => id === request.id);
+      requests && isAwaitingRevision(request, requests, officerId);
     return isRevisable && <ReviseButton request={request} />;
   }
 

@@ -24,7 +24,7 @@ export function SignatureRequestsScreen({ navigation }) {
         error={error}
         onRefresh={syncNow}
         empty={{
-          icon: 'pencil-outline',
+          icon: 'create-outline',
           title: t('requests.emptyTitle'),
           message: t(
             canSign

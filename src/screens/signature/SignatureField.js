@@ -65,7 +65,7 @@ export function SignatureField({
   return (
     <FieldCard
       label={label}
-      icon="pencil-outline"
+      icon="create-outline"
       error={error}
       isRequired={isRequired}
       {...props}
@@ -75,7 +75,7 @@ export function SignatureField({
         <Button
           variant="outline"
           isCompact
-          icon="pencil-outline"
+          icon="create-outline"
           label={t(value ? 'field.signAgain' : 'field.sign')}
           onPress={() => setOpenDialog('pad')}
         />

@@ -33,7 +33,7 @@ export function SignatureScreen() {
       title={t('profile.title')}
       footer={
         <Button
-          icon="pencil-outline"
+          icon="create-outline"
           label={t(signatureUrl ? 'profile.replace' : 'profile.draw')}
           disabled={!isOnline}
           onPress={() => setIsPadOpen(true)}
@@ -56,7 +56,7 @@ export function SignatureScreen() {
           </Card>
         ) : (
           <EmptyState
-            icon="pencil-outline"
+            icon="create-outline"
             title={t('profile.emptyTitle')}
             message={t('profile.emptyMessage')}
           />

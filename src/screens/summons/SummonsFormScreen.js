@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CheckboxListField, SegmentedField, TextField } from '../../components';
 import { assessPermits } from '../../domain/permitVerdict';
 import {
@@ -11,6 +12,7 @@ import {
 import { useProfile } from '../../hooks/useProfile';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
+import { TOUCH_TARGET_SIZE } from '../../theme';
 import { DocumentForm } from '../document/DocumentForm';
 import { DocumentFormLoader } from '../document/DocumentFormLoader';
 import { PhotoField } from '../photo/PhotoField';
@@ -95,6 +97,7 @@ function SummonsForm({ property, draft, sourceDocument, initialValues }) {
           multiline
           isNested
           isLabelHidden
+          inputProps={{ inputStyle: styles.reasonText }}
         />
       </CheckboxListField>
       <RecipientField property={property} />
@@ -122,3 +125,7 @@ export function SummonsFormScreen({ route }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  reasonText: { minHeight: TOUCH_TARGET_SIZE },
+});

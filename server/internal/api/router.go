@@ -6,21 +6,12 @@ import (
 	"net/http"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
 
 	"aplomb/server/internal/openapi"
 	"aplomb/server/internal/problem"
 )
-
-// compressedRoutes are the routes whose JSON responses grow with the data.
-var compressedRoutes = map[string]bool{
-	"/changes":                true,
-	"/documents":              true,
-	"/openapi.json":           true,
-	"/properties":             true,
-	"/properties/:id/history": true,
-}
 
 // Handler implements the operations of openapi.yaml, one embedded struct per area.
 type Handler struct {
@@ -47,7 +38,7 @@ func NewRouter(handler Handler, now func() time.Time) (http.Handler, error) {
 	if err := router.SetTrustedProxies(nil); err != nil {
 		return nil, err
 	}
-	router.Use(recoverFromPanic, setResponseHeaders(now), compressResponse())
+	router.Use(recoverFromPanic, setResponseHeaders(now))
 	router.NoRoute(func(c *gin.Context) { writeError(c, problem.NotFound("path", c.Request.URL.Path)) })
 	router.NoMethod(func(c *gin.Context) {
 		writeError(c, problem.New(http.StatusMethodNotAllowed, "method_not_allowed", "the path does not accept method "+c.Request.Method))
@@ -67,7 +58,13 @@ func NewRouter(handler Handler, now func() time.Time) (http.Handler, error) {
 	openapi.RegisterHandlersWithOptions(apiRoutes, strictHandler, openapi.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeDecodingError(c, err) },
 	})
-	return router, nil
+
+	// Photos, PDFs and archives are already compressed.
+	compress, err := gzhttp.NewWrapper(gzhttp.ContentTypes([]string{gin.MIMEJSON}), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, err
+	}
+	return compress(router), nil
 }
 
 // copyContext gives handlers a context that is safe to pass to GORM. Gin reuses the original for the next
@@ -84,14 +81,5 @@ func setResponseHeaders(now func() time.Time) gin.HandlerFunc {
 		c.Header("Date", now().UTC().Format(http.TimeFormat))
 		c.Header("Cache-Control", "no-store")
 		c.Header("X-Content-Type-Options", "nosniff")
-	}
-}
-
-func compressResponse() gin.HandlerFunc {
-	compress := gzip.Gzip(gzip.DefaultCompression)
-	return func(c *gin.Context) {
-		if c.Request.Method == http.MethodGet && compressedRoutes[c.FullPath()] {
-			compress(c)
-		}
 	}
 }

@@ -15,7 +15,7 @@ import (
 // downloadOrder puts what an officer needs in order to work before the bulk of the register.
 var downloadOrder = []EntityType{Settings, Profile, SignatureRequest, Document, CaseEvent, Photo, Property}
 
-// Loader returns the current value of each entity in entityIDs, in any order.
+// Loader returns the current value of each entity in entityIDs, in any order. tx is not a transaction.
 type Loader func(tx *gorm.DB, entityIDs []uuid.UUID) ([]openapi.Change, error)
 
 // Feed pages the changes table.
@@ -94,9 +94,8 @@ func (f *Feed) loadChanges(tx *gorm.DB, entityType EntityType, keys []changeKey)
 
 func listChangeKeys(tx *gorm.DB, officerID uuid.UUID, position cursor, limit int) ([]changeKey, error) {
 	entityType := downloadOrder[position.TypeIndex]
-	var keys []changeKey
 	// Transactions below the previous snapshot's xmin are all visible in it, so the index scan starts there.
-	err := tx.Raw(`
+	rows, err := tx.Raw(`
 		SELECT transaction_id, entity_id FROM changes
 		WHERE entity_type = @type AND audience_id = @audience
 			AND (transaction_id, entity_id) >
@@ -113,8 +112,20 @@ func listChangeKeys(tx *gorm.DB, officerID uuid.UUID, position cursor, limit int
 			"previous":         position.PreviousSnapshot,
 			"target":           position.TargetSnapshot,
 			"limit":            limit,
-		}).Scan(&keys).Error
-	return keys, err
+		}).Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+	var keys []changeKey
+	for rows.Next() {
+		var key changeKey
+		if err := rows.Scan(&key.TransactionID, &key.EntityID); err != nil {
+			return nil, err
+		}
+		keys = append(keys, key)
+	}
+	return keys, rows.Err()
 }
 
 func countChanges(tx *gorm.DB, officerID uuid.UUID) (*int, error) {

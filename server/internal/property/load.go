@@ -21,20 +21,6 @@ func Find(tx *gorm.DB, id uuid.UUID) (openapi.Property, error) {
 	return properties[0], nil
 }
 
-// LoadChanges is the change feed's loader for properties.
-func LoadChanges(tx *gorm.DB, ids []uuid.UUID) ([]openapi.Change, error) {
-	var rows []Property
-	if err := tx.Find(&rows, "id = ANY(?::uuid[])", database.UUIDs(ids)).Error; err != nil {
-		return nil, err
-	}
-	properties, err := attachPermits(tx, rows)
-	changes := make([]openapi.Change, len(properties))
-	for index := range properties {
-		changes[index].Property = &properties[index]
-	}
-	return changes, err
-}
-
 func attachPermits(tx *gorm.DB, rows []Property) ([]openapi.Property, error) {
 	ids := make(database.UUIDs, len(rows))
 	for index, row := range rows {
@@ -44,7 +30,11 @@ func attachPermits(tx *gorm.DB, rows []Property) ([]openapi.Property, error) {
 	if err := tx.Order("permit_no").Find(&permits, "property_id = ANY(?::uuid[])", ids).Error; err != nil {
 		return nil, err
 	}
-	permitsByPropertyID := map[uuid.UUID][]Permit{}
+	return combineRows(rows, permits), nil
+}
+
+func combineRows(rows []Property, permits []Permit) []openapi.Property {
+	permitsByPropertyID := make(map[uuid.UUID][]Permit, len(rows))
 	for _, permit := range permits {
 		permitsByPropertyID[permit.PropertyID] = append(permitsByPropertyID[permit.PropertyID], permit)
 	}
@@ -52,7 +42,7 @@ func attachPermits(tx *gorm.DB, rows []Property) ([]openapi.Property, error) {
 	for index, row := range rows {
 		properties[index] = row.toAPI(permitsByPropertyID[row.ID])
 	}
-	return properties, nil
+	return properties
 }
 
 func (p Property) toAPI(permits []Permit) openapi.Property {

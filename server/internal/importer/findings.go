@@ -82,7 +82,7 @@ func (findings *findings) groupProblems() []openapi.ImportProblemGroup {
 		}
 		index := slices.IndexFunc(groups, func(group openapi.ImportProblemGroup) bool {
 			first := group.Problems[0]
-			return first.Code == problem.Code && first.RejectsRow == problem.RejectsRow && isEqual(first.Field, problem.Field)
+			return first.Code == problem.Code && first.RejectsRow == problem.RejectsRow && getField(first) == getField(problem)
 		})
 		if index < 0 {
 			index = len(groups)
@@ -106,6 +106,9 @@ func rankGroup(group openapi.ImportProblemGroup) int {
 	return 1
 }
 
-func isEqual[Value comparable](a, b *Value) bool {
-	return a == b || a != nil && b != nil && *a == *b
+func getField(problem openapi.ImportProblem) openapi.ImportField {
+	if problem.Field == nil {
+		return ""
+	}
+	return *problem.Field
 }

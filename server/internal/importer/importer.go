@@ -136,23 +136,9 @@ func (importer Importer) applyOnce(ctx context.Context, request Request) (Result
 }
 
 func (importer Importer) planImport(ctx context.Context, data []byte, mapping openapi.ImportMapping) (*plan, error) {
-	file, err := mapFile(data, mapping)
-	if err != nil {
-		return nil, err
-	}
-	statusValues, err := listStatusValues(file)
-	if err != nil {
-		return nil, err
-	}
-	findings := newFindings(file)
-	records := parseRecords(findings, statusValues)
-	stored, err := loadStoredRecords(importer.DB.WithContext(ctx), records)
-	if err != nil {
-		return nil, err
-	}
-	plan := buildPlan(findings, records, stored)
-	plan.statusValues = statusValues
-	return plan, nil
+	return planFile(data, mapping, func(records []record) (storedRecords, error) {
+		return loadStoredRecords(importer.DB.WithContext(ctx), records)
+	})
 }
 
 // locateProperties geocodes the properties that neither the file nor the register gives a position.

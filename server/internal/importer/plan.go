@@ -2,6 +2,7 @@ package importer
 
 import (
 	"cmp"
+	"math"
 
 	"github.com/google/uuid"
 
@@ -43,8 +44,24 @@ type plan struct {
 	permitsByKey       map[permitKey]*plannedPermit
 }
 
-func buildPlan(findings *findings, records []record, stored storedRecords) *plan {
+func planFile(data []byte, mapping openapi.ImportMapping, loadStored func([]record) (storedRecords, error)) (*plan, error) {
+	file, err := mapFile(data, mapping)
+	if err != nil {
+		return nil, err
+	}
+	statusValues, err := listStatusValues(file)
+	if err != nil {
+		return nil, err
+	}
+	findings := newFindings(file)
+	records := parseRecords(findings, statusValues)
+	stored, err := loadStored(records)
+	if err != nil {
+		return nil, err
+	}
+
 	plan := &plan{
+		statusValues:       statusValues,
 		findings:           findings,
 		stored:             stored,
 		samples:            []openapi.ImportSample{},
@@ -59,7 +76,7 @@ func buildPlan(findings *findings, records []record, stored storedRecords) *plan
 			}
 		}
 	}
-	return plan
+	return plan, nil
 }
 
 // addRecord adds all of a record or, when it rejects the row, none of it.
@@ -128,12 +145,14 @@ func (plan *plan) mergeProperty(planned *plannedProperty, record record) {
 
 func fillBlank[Value comparable](target **Value, value *Value) (isConflict bool) {
 	*target = cmp.Or(*target, value)
-	return isNewValue(value, *target)
+	return value != nil && *value != **target
 }
 
-// isNewValue is false for a value that the file lacks: a blank cell erases nothing.
-func isNewValue[Value comparable](value, stored *Value) bool {
-	return value != nil && !isEqual(value, stored)
+// isNewNumber is false for a value that the file lacks, since a blank cell erases nothing. It
+// ignores the digits past the fifteenth, which a spreadsheet drops.
+func isNewNumber[Number int | float64](number, stored *Number) bool {
+	const relativeTolerance = 1e-13
+	return number != nil && (stored == nil || math.Abs(float64(*number-*stored)) > relativeTolerance*math.Abs(float64(*stored)))
 }
 
 // isNewText ignores the white space that reading a cell changes.
@@ -146,8 +165,8 @@ func (planned *plannedProperty) isUpdated() bool {
 	return stored != nil && (isNewText(&fields.Address, &stored.Address) || isNewText(fields.Zone, stored.Zone) ||
 		isNewText(fields.OwnerName, stored.OwnerName) || isNewText(fields.OwnerPhone, stored.OwnerPhone) ||
 		isNewText(fields.DeveloperName, stored.DeveloperName) ||
-		isNewValue(fields.Lat, stored.Lat) || isNewValue(fields.Lon, stored.Lon) ||
-		isNewValue(fields.SurfaceM2, stored.SurfaceM2) || isNewValue(fields.ProgressPct, stored.ProgressPct))
+		isNewNumber(fields.Lat, stored.Lat) || isNewNumber(fields.Lon, stored.Lon) ||
+		isNewNumber(fields.SurfaceM2, stored.SurfaceM2) || isNewNumber(fields.ProgressPct, stored.ProgressPct))
 }
 
 func (planned *plannedProperty) isPinned() bool {

@@ -106,7 +106,7 @@ func convertToPermitFields(stored *property.Permit) openapi.PermitFields {
 
 func isSamePermit(a, b openapi.PermitFields) bool {
 	return a.Status == b.Status && isSameDate(a.IssuedOn, b.IssuedOn) && isSameDate(a.ExpiresOn, b.ExpiresOn) &&
-		isEqual(a.AuthorisedSurfaceM2, b.AuthorisedSurfaceM2)
+		!isNewNumber(a.AuthorisedSurfaceM2, b.AuthorisedSurfaceM2) && !isNewNumber(b.AuthorisedSurfaceM2, a.AuthorisedSurfaceM2)
 }
 
 func isSameDate(a, b *openapitypes.Date) bool {

@@ -1,36 +1,41 @@
 package table
 
 import (
+	"regexp"
 	"strings"
-	"unicode/utf8"
 )
 
-// formulaStarts holds the characters that make a spreadsheet evaluate a CSV cell, with their
-// full-width forms.
-const formulaStarts = "=+-@\t\r\n＝＋－＠"
+// A spreadsheet evaluates a CSV cell that starts with one of formulaStarts. Set to another locale,
+// it also starts a cell after a semicolon.
+const (
+	formulaStarts = "-=+@＝＋－＠"
+	cellStart     = `(^|;)`
+	// Text that already has apostrophes gains one more, so that escaping is reversible.
+	formulaStart = `([' ]*[` + formulaStarts + `])`
+)
 
-// resemblesFormula looks past apostrophes so that escaping is reversible, and past spaces because
-// some spreadsheets trim them.
-func resemblesFormula(text string) bool {
-	first, _ := utf8.DecodeRuneInString(strings.TrimLeft(text, "' "))
-	return first != utf8.RuneError && strings.ContainsRune(formulaStarts, first)
-}
+var (
+	formulaPattern        = regexp.MustCompile(cellStart + formulaStart)
+	escapedFormulaPattern = regexp.MustCompile(cellStart + `'` + formulaStart)
+)
 
+// escapeFormula also cleans text, since a tab or a line break could start a cell too.
 func escapeFormula(text string) string {
-	if resemblesFormula(text) {
-		return "'" + text
+	text = CleanText(text)
+	if !strings.ContainsAny(text, formulaStarts) {
+		return text
 	}
-	return text
+	return formulaPattern.ReplaceAllString(text, "$1'$2")
 }
 
 // unescapeFormula reverses escapeFormula, and unwraps the ="00123" form that exporters use to keep
 // leading zeros.
 func unescapeFormula(cell string) string {
-	if strings.HasPrefix(cell, "'") && resemblesFormula(cell) {
-		return cell[1:]
-	}
 	if strings.HasPrefix(cell, `="`) && strings.HasSuffix(cell, `"`) && strings.Count(cell, `"`) == 2 {
 		return cell[2 : len(cell)-1]
 	}
-	return cell
+	if !strings.Contains(cell, "'") {
+		return cell
+	}
+	return escapedFormulaPattern.ReplaceAllString(cell, "$1$2")
 }

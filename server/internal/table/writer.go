@@ -30,10 +30,15 @@ type Writer interface {
 // formatNumber never writes exactly three decimals, which could be read as a group of thousands.
 func formatNumber(number float64) string {
 	text := strconv.FormatFloat(number, 'f', -1, 64)
-	if _, decimals, _ := strings.Cut(text, "."); len(decimals) == 3 {
+	if hasThreeDecimals(number) {
 		return text + "0"
 	}
 	return text
+}
+
+func hasThreeDecimals(number float64) bool {
+	_, decimals, _ := strings.Cut(strconv.FormatFloat(number, 'f', -1, 64), ".")
+	return len(decimals) == 3
 }
 
 func toCells(header []string) []any {
@@ -90,13 +95,14 @@ const xlsxColumnWidth = 20
 // xlsxWriter stores text as string cells, which a spreadsheet never evaluates. excelize keeps the
 // rows in a temporary file until Finish.
 type xlsxWriter struct {
-	output      io.Writer
-	workbook    *excelize.File
-	stream      *excelize.StreamWriter
-	header      []string
-	headerStyle int
-	dateStyle   int
-	rowNumber   int
+	output           io.Writer
+	workbook         *excelize.File
+	stream           *excelize.StreamWriter
+	header           []string
+	headerStyle      int
+	dateStyle        int
+	fourDecimalStyle int
+	rowNumber        int
 }
 
 // NewXLSXWriter starts a workbook. Rows that do not fit one sheet continue on another.
@@ -107,6 +113,9 @@ func NewXLSXWriter(output io.Writer, header []string) (Writer, error) {
 		return nil, err
 	}
 	if writer.dateStyle, err = writer.workbook.NewStyle(&excelize.Style{CustomNumFmt: new("yyyy-mm-dd")}); err != nil {
+		return nil, err
+	}
+	if writer.fourDecimalStyle, err = writer.workbook.NewStyle(&excelize.Style{CustomNumFmt: new("0.0000")}); err != nil {
 		return nil, err
 	}
 	return writer, writer.startSheet(writer.workbook.GetSheetName(0))
@@ -143,6 +152,8 @@ func (writer *xlsxWriter) WriteRow(cells []any) error {
 		styled[index] = cell
 		if _, isDate := cell.(time.Time); isDate {
 			styled[index] = excelize.Cell{StyleID: writer.dateStyle, Value: cell}
+		} else if number, isNumber := cell.(float64); isNumber && hasThreeDecimals(number) {
+			styled[index] = excelize.Cell{StyleID: writer.fourDecimalStyle, Value: cell}
 		}
 	}
 	writer.rowNumber++

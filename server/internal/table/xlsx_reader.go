@@ -110,7 +110,8 @@ func newSheetRow(rowNumber int, cells, values []string) Row {
 	for index, value := range values {
 		values[index] = CleanText(value)
 		number, err := strconv.ParseFloat(value, 64)
-		if err != nil || index >= len(cells) {
+		// Only a format proves that a cell is a number: an unformatted 1.234 may be text.
+		if err != nil || index >= len(cells) || cells[index] == values[index] {
 			continue
 		}
 		if strings.HasSuffix(cells[index], "%") {
@@ -119,7 +120,7 @@ func newSheetRow(rowNumber int, cells, values []string) Row {
 		}
 		values[index] = formatNumber(number)
 		// The General format shows a long numeric identifier as 3.15551E+12.
-		if strings.Contains(cells[index], "E+") && cells[index] != value {
+		if strings.Contains(cells[index], "E+") {
 			cells[index] = values[index]
 		}
 	}

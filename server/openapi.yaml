@@ -1082,6 +1082,17 @@ paths:
               schema: { $ref: '#/components/schemas/RoutePlan' }
         default: { $ref: '#/components/responses/Problem' }
   /imports:
+    get:
+      operationId: listImports
+      tags: [Import]
+      summary: List the five imports that were started last, without their reports
+      responses:
+        '200':
+          description: The imports, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportList' }
+        default: { $ref: '#/components/responses/Problem' }
     post:
       operationId: uploadImport
       tags: [Import]
@@ -2114,9 +2125,16 @@ components:
         id: { type: string, format: uuid }
         fileName: { type: string }
         state: { $ref: '#/components/schemas/ImportState' }
+        startedAt: { type: string, format: date-time }
+        mapping: { $ref: '#/components/schemas/ImportMapping' }
         progress: { $ref: '#/components/schemas/ImportProgress' }
         report: { $ref: '#/components/schemas/ImportReport' }
         problem: { $ref: '#/components/schemas/Problem' }
+    ImportList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Import' } }
     ImportSource:
       type: object
       description: How to read the file. Each member is detected when absent, except a code page.

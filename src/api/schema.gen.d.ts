@@ -855,7 +855,8 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        /** List the five imports that were started last, without their reports */
+        get: operations["listImports"];
         put?: never;
         /** Upload a CSV or XLSX register of at most 50 MB and 500,000 rows */
         post: operations["uploadImport"];
@@ -1808,9 +1809,15 @@ export interface components {
             id: string;
             fileName: string;
             state: components["schemas"]["ImportState"];
+            /** Format: date-time */
+            startedAt?: string;
+            mapping?: components["schemas"]["ImportMapping"];
             progress?: components["schemas"]["ImportProgress"];
             report?: components["schemas"]["ImportReport"];
             problem?: components["schemas"]["Problem"];
+        };
+        ImportList: {
+            items: components["schemas"]["Import"][];
         };
         /** @description How to read the file. Each member is detected when absent, except a code page. */
         ImportSource: {
@@ -3822,6 +3829,27 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["RoutePlan"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    listImports: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The imports, newest first. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportList"];
                 };
             };
             default: components["responses"]["Problem"];

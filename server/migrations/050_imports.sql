@@ -7,6 +7,7 @@ CREATE TABLE imports (
   uploaded_at timestamptz NOT NULL,
   state text NOT NULL CHECK (state IN ('uploaded', 'running', 'done', 'failed')),
   started_by uuid REFERENCES officers,
+  started_at timestamptz,
   device jsonb,
   mapping jsonb,
   progress jsonb,

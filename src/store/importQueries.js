@@ -35,6 +35,7 @@ export const {
   useImportDryRunQuery,
   useStartImportMutation,
   useImportQuery,
+  useRecentImportsQuery,
 } = remoteApi.enhanceEndpoints({ addTagTypes: ['Import'] }).injectEndpoints({
   endpoints: build => ({
     uploadImport: build.mutation({
@@ -49,6 +50,10 @@ export const {
     startImport: build.mutation({
       query: ({ id, mapping }) => createStepRequest('start', id, mapping),
       invalidatesTags: ['Import'],
+    }),
+    recentImports: build.query({
+      query: () => ({ method: 'GET', path: '/imports' }),
+      transformResponse: list => list.items,
     }),
     import: build.query({
       query: id => ({

@@ -54,6 +54,11 @@ func readImportUpload(reader *multipart.Reader) (importer.Upload, error) {
 	return upload, nil
 }
 
+func (h *RegisterHandler) ListImports(ctx context.Context, _ openapi.ListImportsRequestObject) (openapi.ListImportsResponseObject, error) {
+	list, err := h.Imports.ListRecent(ctx, getActor(ctx))
+	return openapi.ListImports200JSONResponse(list), err
+}
+
 func (h *RegisterHandler) GetImport(ctx context.Context, request openapi.GetImportRequestObject) (openapi.GetImportResponseObject, error) {
 	found, err := h.Imports.Get(ctx, getActor(ctx), request.ID)
 	return openapi.GetImport200JSONResponse(found), err

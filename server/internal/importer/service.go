@@ -29,6 +29,7 @@ type Import struct {
 	UploadedAt time.Time
 	State      openapi.ImportState
 	StartedBy  *uuid.UUID
+	StartedAt  *time.Time
 	Device     *openapi.Device         `gorm:"serializer:json"`
 	Mapping    *openapi.ImportMapping  `gorm:"serializer:json"`
 	Progress   *openapi.ImportProgress `gorm:"serializer:json"`
@@ -37,7 +38,10 @@ type Import struct {
 }
 
 func (row Import) toAPI() openapi.Import {
-	return openapi.Import{ID: row.ID, FileName: row.FileName, State: row.State, Progress: row.Progress, Report: row.Report, Problem: row.Problem}
+	return openapi.Import{
+		ID: row.ID, FileName: row.FileName, State: row.State, StartedAt: row.StartedAt,
+		Mapping: row.Mapping, Progress: row.Progress, Report: row.Report, Problem: row.Problem,
+	}
 }
 
 func (row Import) getObjectKey() string {
@@ -106,6 +110,21 @@ func (service *Service) Get(ctx context.Context, actor officer.Actor, id uuid.UU
 	return row.toAPI(), err
 }
 
+// ListRecent lets a supervisor who left the progress screen find the outcome.
+func (service *Service) ListRecent(ctx context.Context, actor officer.Actor) (openapi.ImportList, error) {
+	const recentImportCount = 5
+	list := openapi.ImportList{Items: []openapi.Import{}}
+	if err := actor.Require(openapi.PermissionSupervise); err != nil {
+		return list, err
+	}
+	var rows []Import
+	err := service.importer.DB.WithContext(ctx).Omit("report").Where("started_at IS NOT NULL").Order("started_at DESC").Limit(recentImportCount).Find(&rows).Error
+	for _, row := range rows {
+		list.Items = append(list.Items, row.toAPI())
+	}
+	return list, err
+}
+
 // Inspect returns the file's columns, or the encodings to choose from.
 func (service *Service) Inspect(ctx context.Context, actor officer.Actor, id uuid.UUID, source openapi.ImportSource) (openapi.ImportInspection, error) {
 	var inspection openapi.ImportInspection
@@ -140,11 +159,11 @@ func (service *Service) Start(ctx context.Context, actor officer.Actor, id uuid.
 		return openapi.Import{}, err
 	}
 	tx := service.importer.DB.WithContext(ctx)
-	err := tx.Select("state", "started_by", "device", "mapping", "progress", "problem").
+	err := tx.Select("state", "started_by", "started_at", "device", "mapping", "progress", "problem").
 		Where("id = ? AND state IN ?", id, []openapi.ImportState{openapi.ImportStateUploaded, openapi.ImportStateFailed}).
 		Updates(Import{
-			State: openapi.ImportStateRunning, StartedBy: &actor.ID, Device: &actor.Device, Mapping: &mapping,
-			Progress: &openapi.ImportProgress{Phase: openapi.ImportPhaseReading},
+			State: openapi.ImportStateRunning, StartedBy: &actor.ID, StartedAt: new(service.importer.Now()), Device: &actor.Device,
+			Mapping: &mapping, Progress: &openapi.ImportProgress{Phase: openapi.ImportPhaseReading},
 		}).Error
 	if err != nil {
 		return openapi.Import{}, err

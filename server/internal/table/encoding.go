@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"errors"
 	"fmt"
+	"slices"
 	"strings"
 	"unicode/utf8"
 
@@ -63,6 +64,8 @@ func newEncodingError(data []byte, offset int) error {
 	if bytes.IndexByte(data, 0) >= 0 {
 		return errUnsupportedFormat
 	}
+	// Symbols such as ° and ² read alike in most code pages, so a letter makes a better preview.
+	offset += max(0, slices.IndexFunc(data[offset:], func(value byte) bool { return value >= 0xC0 || value >= 0x80 && value < 0xA0 }))
 	start := max(bytes.LastIndexAny(data[:offset], "\r\n")+1, offset-previewContextBytes)
 	excerpt := data[start:min(len(data), offset+previewContextBytes)]
 	if end := bytes.IndexAny(excerpt, "\r\n"); end >= 0 {

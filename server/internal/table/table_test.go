@@ -135,7 +135,7 @@ func TestReadMarksOnlyRowsThatAnUnquotedDelimiterShifted(t *testing.T) {
 }
 
 func TestReadPreviewsTheFirstAccentedLineInEachCodePage(t *testing.T) {
-	_, err := Read(encodeText(t, "parcel,address\n1,Quay\n2,Marché\n3,Été\n", charmap.Windows1252), testOptions)
+	_, err := Read(encodeText(t, "parcel,address\n1,Quay n°4\n2,Marché\n3,Été\n", charmap.Windows1252), testOptions)
 
 	var actual *EncodingError
 	require.ErrorAs(t, err, &actual)

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FieldCard, PickerButton, useField } from '../../components';
+import { spacing } from '../../theme';
 import { ColumnSheet } from './ColumnSheet';
 import { listMissingFields } from './importFields';
 
@@ -33,6 +35,7 @@ export function ColumnField({ name, isJoinable = false, columns }) {
       isRequired={name === 'parcelRef'}
       hint={example && t('columns.example', { example })}
       error={error}
+      style={styles.field}
     >
       <PickerButton
         label={label}
@@ -54,3 +57,7 @@ export function ColumnField({ name, isJoinable = false, columns }) {
     </FieldCard>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs, marginTop: spacing.sm },
+});

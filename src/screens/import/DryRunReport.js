@@ -44,7 +44,7 @@ export function DryRunReport({ importId, mapping, report, onChangeMapping }) {
       index,
       routes: [
         ...routes.slice(0, index),
-        { name: 'ImportProgress', params: { importId, mapping } },
+        { name: 'ImportProgress', params: { importId } },
       ],
     });
   }

@@ -7,6 +7,7 @@ import {
   Screen,
   ScrollContent,
 } from '../../components';
+import { joinDetails } from '../../i18n/joinDetails';
 
 export function EncodingChoices({ choices, onChoose }) {
   const { t } = useTranslation('import');
@@ -23,7 +24,7 @@ export function EncodingChoices({ choices, onChoose }) {
             {choices.map(({ encoding, text }) => (
               <ListRow
                 key={encoding}
-                title={text}
+                title={joinDetails(...text.split(/[;|]/))}
                 subtitle={t(`encoding.names.${encoding}`, encoding)}
                 onPress={() => onChoose(encoding)}
               />

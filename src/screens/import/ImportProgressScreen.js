@@ -12,7 +12,7 @@ import { ImportResult } from './ImportResult';
 const POLLING_INTERVAL_MS = 700;
 
 export function ImportProgressScreen({ route }) {
-  const { importId, mapping } = route.params;
+  const { importId } = route.params;
   const { t } = useTranslation('import');
   const { syncNow } = useSyncStatus();
   const [isRunning, setIsRunning] = useState(true);
@@ -33,7 +33,7 @@ export function ImportProgressScreen({ route }) {
     return (
       <ImportResult
         importId={importId}
-        mapping={mapping}
+        mapping={data.mapping}
         report={data.report}
       />
     );
@@ -45,7 +45,7 @@ export function ImportProgressScreen({ route }) {
           <ErrorState
             title={t('progress.failed')}
             error={restart.error ?? data.problem}
-            onRetry={() => startImport({ id: importId, mapping })}
+            onRetry={() => startImport({ id: importId, mapping: data.mapping })}
           />
         ) : (
           <ImportProgress

@@ -17,7 +17,7 @@ export function ImportResult({ importId, mapping, report }) {
             variant="text"
             isCompact
             label={t('result.importAnother')}
-            onPress={() => navigation.replace('RegisterImport')}
+            onPress={() => navigation.popTo('RegisterImport')}
           />
           <Button
             label={t('common:actions.done')}

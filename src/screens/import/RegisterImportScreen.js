@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { useUploadImportMutation } from '../../store/importQueries';
+import { RecentImportsCard } from './RecentImportsCard';
 
 const MIME_TYPES = [
   ...Object.values(SPREADSHEET_MIME_TYPES),
@@ -98,6 +99,7 @@ export function RegisterImportScreen({ navigation }) {
           title={t('start.safeTitle')}
           message={t('start.safeMessage')}
         />
+        <RecentImportsCard />
         <Card title={t('start.stepsTitle')}>{renderRows(STEPS)}</Card>
         <Card title={t('start.notesTitle')}>{renderRows(NOTES)}</Card>
       </ScrollContent>

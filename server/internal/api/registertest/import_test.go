@@ -220,6 +220,17 @@ func TestStartIsIdempotentForOneMappingOnly(t *testing.T) {
 	f.Supervisor.Post(path, fields{"validityMonths": 12}).RequireProblem(http.StatusConflict, "import_already_started")
 }
 
+func TestRecentImportsAreTheStartedOnesNewestFirst(t *testing.T) {
+	f := newFixture(t)
+	first, second := f.runImport(joinLines(fullHeader, fullRow), fields{}), f.runImport(joinLines(fullHeader), fields{})
+	f.upload(joinLines(fullHeader, fullRow))
+
+	actual := apitest.Decode[openapi.ImportList](f.Supervisor.Get("/imports"), http.StatusOK).Items
+
+	require.Len(t, actual, 2)
+	assert.Equal(t, []uuid.UUID{second.ID, first.ID}, []uuid.UUID{actual[0].ID, actual[1].ID})
+}
+
 func TestUploadIsIdempotentForOneFileOnly(t *testing.T) {
 	f, id := newFixture(t), uuid.New()
 	f.sendFile(f.Supervisor, id, joinLines(fullHeader, fullRow)).RequireStatus(http.StatusCreated)

@@ -19,7 +19,7 @@ func TestOnlyASupervisorImportsExportsAndReadsFigures(t *testing.T) {
 		for _, step := range []string{"/inspection", "/dry-run", "/rejected-rows", "/start"} {
 			client.Post(path+step, fields{}).RequireProblem(http.StatusForbidden, "role_forbidden")
 		}
-		for _, target := range []string{path, "/exports/register?format=csv", "/exports/documents?format=xlsx", "/overview", "/audit-entries"} {
+		for _, target := range []string{path, "/imports", "/exports/register?format=csv", "/exports/documents?format=xlsx", "/overview", "/audit-entries"} {
 			client.Get(target).RequireProblem(http.StatusForbidden, "role_forbidden")
 		}
 	}

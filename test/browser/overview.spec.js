@@ -1,0 +1,65 @@
+import { expect, test } from '../harness';
+import { chooseInSheet, openOverview } from '../harness/importSteps';
+
+test.use({ seed: 'logins' });
+
+test.beforeEach(async ({ app, server }) => {
+  const quay = await server.createProperty({ address: '2 Quay', zone: 'UA' });
+  const mill = await server.createProperty({
+    address: '52 Mill Street',
+    zone: 'UB',
+  });
+  await server.issueSummons(quay, { daysAgo: 20, login: 'control' });
+  await server.issueSummons(mill, { type: 'notice' });
+  await app.signIn('supervisor');
+  await openOverview(app);
+});
+
+const getTile = (page, name) => page.getByRole('group', { name });
+
+test('the figures follow the zone filter', async ({ app, page }) => {
+  await expect(getTile(page, 'Overdue: 1')).toBeVisible();
+
+  await app.pressRow('All zones');
+  await chooseInSheet(app, 'UB');
+
+  await expect(getTile(page, 'Overdue: 0')).toBeVisible();
+  await expect(getTile(page, 'Open: 1')).toBeVisible();
+});
+
+test('an overdue summons is listed with its delay', async ({ app }) => {
+  await app.pressRow('Overdue summonses');
+
+  await expect(app.getButton(/2 Quay.*5 days late/s)).toBeVisible();
+});
+
+test('the export of documents applies the filters shown', async ({ app }) => {
+  await app.pressRow('All zones');
+  await chooseInSheet(app, 'UB');
+
+  await app.press('Export a spreadsheet');
+  await app.pressRow('Documents as CSV');
+
+  await expect.poll(() => app.getSharedItems()).toHaveLength(1);
+  const [item] = await app.getSharedItems();
+  const actual = String(await app.readSharedFile(item));
+  expect(actual).toContain('52 Mill Street');
+  expect(actual).not.toContain('2 Quay');
+});
+
+test('the audit log narrows by action and then by property', async ({
+  app,
+  page,
+}) => {
+  const entries = page.getByRole('button', { name: /^Document issued.+·/s });
+  await app.pressRow('Audit log');
+  await app.pressRow('All actions');
+  await chooseInSheet(app, 'Document issued');
+  await expect(entries).toHaveCount(2);
+
+  await app.pressRow('All properties');
+  await app.search('Mill');
+  await chooseInSheet(app, '52 Mill Street');
+
+  await expect(entries).toHaveText([/NTC-\d+-00001 · 52 Mill Street/]);
+});

@@ -20,13 +20,13 @@ function LocationNotice({ filter }) {
     <Banner
       icon="locate"
       title={t('location.waitingTitle')}
-      message={t('location.listedByAddress')}
+      message={t('location.latestShown')}
     />
   ) : (
     <Banner
       icon="location"
       title={t('location.enableTitle')}
-      message={t('location.listedByAddress')}
+      message={t('location.latestShown')}
       onPress={enableLocation}
     />
   );

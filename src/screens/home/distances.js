@@ -10,10 +10,12 @@ export function addDistances(properties, position) {
   );
 }
 
-/** Nearest first. Properties without a distance come last, in their original order. */
+/** Nearest first. Properties without a distance come last, by address. */
 export function sortByDistance(properties) {
   const getSortKey = property => property.distanceMeters ?? Number.MAX_VALUE;
   return [...properties].sort(
-    (first, second) => getSortKey(first) - getSortKey(second),
+    (first, second) =>
+      getSortKey(first) - getSortKey(second) ||
+      first.address.localeCompare(second.address),
   );
 }

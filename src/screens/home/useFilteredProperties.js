@@ -13,7 +13,7 @@ const roundCoordinate = degrees => Number(degrees.toFixed(3));
 
 /**
  * Returns the properties of the `assigned` or `nearby` filter, nearest first.
- * Without a position, `nearby` lists the register by address.
+ * Without a position, or if no property has a pin, `nearby` lists the latest ones.
  */
 export function useFilteredProperties(filter) {
   const { position } = usePosition();
@@ -27,10 +27,11 @@ export function useFilteredProperties(filter) {
         }
       : skipToken,
   );
+  const hasNoNearest = !position || nearbyQuery.data?.length === 0;
   const registerQuery = useRegisterQuery(
-    isNearby && !position ? {} : skipToken,
+    isNearby && hasNoNearest ? {} : skipToken,
   );
-  const unassignedQuery = position ? nearbyQuery : registerQuery;
+  const unassignedQuery = hasNoNearest ? registerQuery : nearbyQuery;
   const { data, error, refetch } = isNearby ? unassignedQuery : assignedQuery;
   const properties = useMemo(
     () => data && sortByDistance(addDistances(data, position)),

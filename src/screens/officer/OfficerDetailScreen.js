@@ -12,6 +12,7 @@ import {
   ScrollContent,
   useSheets,
 } from '../../components';
+import { Avatar } from '../../components/Avatar';
 import { RowCard } from '../../components/RowCard';
 import {
   useOfficerQuery,
@@ -86,7 +87,7 @@ function OfficerDetails({ officer, onRefresh }) {
     <ScrollContent onRefresh={onRefresh}>
       <Card>
         <ListRow
-          icon="person-outline"
+          leading={<Avatar fullName={officer.fullName} size={40} />}
           title={officer.fullName}
           subtitle={formatLastSync(officer)}
           accessory={<OfficerStatusPill officer={officer} />}

@@ -9,6 +9,7 @@ import {
   useSaveFailure,
   useUnsavedChangesGuard,
 } from '../../components';
+import { OnlineOnlyBanner } from '../../components/OnlineOnlyBanner';
 import constraints from '../../domain/constraints.gen.json';
 import { createId } from '../../domain/id';
 import { omitBlankValues } from '../../domain/validation';
@@ -65,6 +66,7 @@ export function OfficerFormScreen({ navigation, route }) {
       submitLabel={officer ? undefined : t('form.sendInvitation')}
       onSubmit={saveOfficer}
     >
+      <OnlineOnlyBanner />
       <TextField
         name="fullName"
         icon="person-outline"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, ChipRow, List, Screen } from '../../components';
+import { Avatar } from '../../components/Avatar';
 import { RowCard } from '../../components/RowCard';
 import { SearchHeader } from '../../components/SearchHeader';
 import { matchesSearch } from '../../domain/matchesSearch';
@@ -66,8 +67,7 @@ export function OfficersScreen({ navigation }) {
         }}
         renderItem={officer => (
           <RowCard
-            icon="person-outline"
-            tone={officer.active ? 'primary' : 'neutral'}
+            leading={<Avatar fullName={officer.fullName} size={40} />}
             title={officer.fullName}
             subtitle={formatPosition(officer)}
             accessory={<OfficerStatusPill officer={officer} />}

@@ -3,6 +3,7 @@ import { Screen } from '../../components';
 import { PagedList } from '../../components/PagedList';
 import { RowCard } from '../../components/RowCard';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useRefusalsInfiniteQuery } from '../../store/reviewQueries';
 
 export function RefusalsScreen({ navigation }) {
@@ -11,10 +12,9 @@ export function RefusalsScreen({ navigation }) {
   const query = useRefusalsInfiniteQuery({});
 
   function formatSubtitle({ type, address, refusedAt, officer }) {
-    const subject = [type && t(`common:documentTypes.${type}`), address];
     return [
-      subject.filter(Boolean).join(' · '),
-      `${formatDate(refusedAt)} · ${officer.fullName}`,
+      joinDetails(type && t(`common:documentTypes.${type}`), address),
+      joinDetails(formatDate(refusedAt), officer.fullName),
     ].join('\n');
   }
 

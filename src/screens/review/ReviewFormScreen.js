@@ -8,6 +8,7 @@ import {
   useSaveFailure,
   useUnsavedChangesGuard,
 } from '../../components';
+import { OnlineOnlyBanner } from '../../components/OnlineOnlyBanner';
 import constraints from '../../domain/constraints.gen.json';
 import { omitBlankValues } from '../../domain/validation';
 import { useReviewComplianceMutation } from '../../store/reviewQueries';
@@ -47,6 +48,7 @@ export function ReviewFormScreen({ navigation, route }) {
       submitLabel={t('form.submit')}
       onSubmit={saveReview}
     >
+      <OnlineOnlyBanner />
       <RadioListField
         name="outcome"
         icon="ribbon-outline"

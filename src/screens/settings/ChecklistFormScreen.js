@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FormScreen, TextField } from '../../components';
+import { OnlineOnlyBanner } from '../../components/OnlineOnlyBanner';
 import constraints from '../../domain/constraints.gen.json';
 import { LinesField } from './LinesField';
 import { RemoveButton } from './RemoveButton';
@@ -45,6 +46,7 @@ export function ChecklistFormScreen({ route }) {
       title={t(template ? 'checklists.edit' : 'checklists.add')}
       {...formScreenProps}
     >
+      <OnlineOnlyBanner />
       <TextField
         name="name"
         icon="pricetag-outline"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FormScreen, SegmentedField, TextField } from '../../components';
+import { OnlineOnlyBanner } from '../../components/OnlineOnlyBanner';
 import constraints from '../../domain/constraints.gen.json';
 import { LinesField } from './LinesField';
 import { LogoField } from './LogoField';
@@ -32,6 +33,7 @@ export function OrganisationFormScreen() {
       title={t('organisation.title')}
       {...formScreenProps}
     >
+      <OnlineOnlyBanner />
       <TextField
         name="name"
         icon="business-outline"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, TextField } from '../../components';
+import { OnlineOnlyBanner } from '../../components/OnlineOnlyBanner';
 import { createId } from '../../domain/id';
 import { NO_PERMIT_REASON } from '../../domain/summonsDefaults';
 import { RemoveButton } from './RemoveButton';
@@ -38,6 +39,7 @@ export function ReasonFormScreen({ route }) {
       title={t(reason ? 'reasons.edit' : 'reasons.add')}
       {...formScreenProps}
     >
+      <OnlineOnlyBanner />
       <TextField
         name="label"
         icon="list-outline"

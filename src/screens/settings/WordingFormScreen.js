@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FormScreen, TextField } from '../../components';
+import { OnlineOnlyBanner } from '../../components/OnlineOnlyBanner';
 import { useSettingsForm } from './useSettingsForm';
 
 export function WordingFormScreen({ route }) {
@@ -19,6 +20,7 @@ export function WordingFormScreen({ route }) {
       title={t(`common:documentTypes.${type}`)}
       {...formScreenProps}
     >
+      <OnlineOnlyBanner />
       <TextField
         name="requiredAction"
         icon="construct-outline"

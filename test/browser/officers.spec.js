@@ -1,0 +1,137 @@
+import { expect, test } from '../harness';
+import { chooseInSheet } from '../harness/importSteps';
+import { inviteOfficer, openManagement } from '../harness/supervisorSteps';
+
+test.use({ seed: 'logins' });
+
+const NEW_OFFICER = {
+  fullName: 'Inès Martin',
+  email: 'ines.martin@aplomb.test',
+  badgeNo: 'C-0300',
+};
+
+async function getAssignedAddresses(server, login) {
+  const { items } = await server.request(
+    login,
+    'GET',
+    '/properties?assigned=me',
+  );
+  return items.map(property => property.address).sort();
+}
+
+test('an invitation is mailed to the new officer', async ({ app, server }) => {
+  await openManagement(app, 'officers');
+
+  await inviteOfficer(app, NEW_OFFICER);
+
+  await expect(app.getButton(/Inès Martin.*Invited/)).toBeVisible();
+  await server.requestDevRoute('POST', '/dev/jobs');
+  await expect
+    .poll(async () => {
+      const { items } = await server.requestDevRoute('GET', '/dev/mail');
+      return items.flatMap(mail => mail.to);
+    })
+    .toContain(NEW_OFFICER.email);
+});
+
+test('an email in use is reported beside its field', async ({ app }) => {
+  await openManagement(app, 'officers');
+
+  await inviteOfficer(app, { ...NEW_OFFICER, email: 'sworn@aplomb.test' });
+
+  await expect(app.getText('Another officer has this email')).toBeVisible();
+});
+
+test('a new role applies to the next request', async ({ app, server }) => {
+  await server.getSession('control');
+  await openManagement(app, 'officers');
+  await app.pressRow('Lucas Moreau');
+
+  await app.press('Edit');
+  await app.pressOption('Sworn officer');
+  await app.press('Save');
+
+  await expect(app.getText('Officer saved')).toBeVisible();
+  const actual = await server.request('control', 'GET', '/me');
+  expect(actual.role).toBe('sworn');
+});
+
+test('a deactivated officer gets 401, and their documents remain', async ({
+  app,
+  server,
+}) => {
+  const summons = await server.issueSummons(await server.createProperty());
+  await openManagement(app, 'officers');
+  await app.pressRow('Awa Diallo');
+
+  await app.press('Deactivate this officer');
+  await app.pressInSheet('Deactivate');
+
+  await expect(app.getButton('Reactivate this officer')).toBeVisible();
+  await expect(server.request('sworn', 'GET', '/me')).rejects.toThrow('401');
+  const actual = await server.request(
+    'supervisor',
+    'GET',
+    `/documents/${summons.id}`,
+  );
+  expect(actual.number).toBe(summons.number);
+});
+
+test('the last supervisor cannot be deactivated', async ({ app }) => {
+  await openManagement(app, 'officers');
+  await app.pressRow('Nadia Haddad');
+
+  await app.press('Deactivate this officer');
+  await app.pressInSheet('Deactivate');
+
+  await expect(app.getSheet()).toContainText(app.t('problem:last_supervisor'));
+});
+
+test('a revoked device gets 401', async ({ app, server }) => {
+  const { profile } = await server.getSession('control');
+  const { devices } = await server.request(
+    'supervisor',
+    'GET',
+    `/officers/${profile.id}`,
+  );
+  await openManagement(app, 'officers');
+  await app.pressRow('Lucas Moreau');
+
+  await app.pressRow(devices[0].model);
+  await app.pressInSheet('Revoke');
+
+  await expect(app.getText('Device revoked')).toBeVisible();
+  await expect(server.request('control', 'GET', '/me')).rejects.toThrow('401');
+});
+
+test('a zone is assigned to an officer', async ({ app, server }) => {
+  await server.createProperty({ address: '1 North Road', zone: 'UA' });
+  await server.createProperty({ address: '2 South Road', zone: 'UB' });
+  await openManagement(app, 'assignments');
+
+  await app.pressRow('Zone UA');
+  await app.pressInSheet('Assign to an officer');
+  await chooseInSheet(app, 'Lucas Moreau');
+
+  await expect(app.getButton(/Zone UA.*All assigned/)).toBeVisible();
+  expect(await getAssignedAddresses(server, 'control')).toEqual([
+    '1 North Road',
+  ]);
+});
+
+test("an officer's properties move to another", async ({ app, server }) => {
+  await server.createProperty({
+    address: '1 North Road',
+    assignedTo: ['control'],
+  });
+  await openManagement(app, 'officers');
+  await app.pressRow('Lucas Moreau');
+  await app.pressRow('Assigned properties');
+
+  await app.press('Move all to another officer');
+  await app.getSheet().getByRole('radio', { name: 'Awa Diallo' }).click();
+  await app.pressInSheet('Move');
+
+  await expect(app.getText('No assigned properties')).toBeVisible();
+  expect(await getAssignedAddresses(server, 'sworn')).toEqual(['1 North Road']);
+});

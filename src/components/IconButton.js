@@ -37,5 +37,10 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.round,
   },
-  floating: { backgroundColor: colors.card, boxShadow: FLOATING_SHADOW },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: FLOATING_SHADOW,
+  },
 }));

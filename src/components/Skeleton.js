@@ -10,6 +10,7 @@ export function Skeleton({ rowCount = 5, style }) {
   return (
     <View
       accessible
+      testID="skeleton"
       role="progressbar"
       aria-label={t('loading')}
       style={[styles.list, style]}

@@ -9,8 +9,10 @@ test('Profile', async ({ app, capture }) => {
   await capture('profile/default');
 
   await app.press(app.t('profile:signature.add'));
+  await app.press(app.t('signature:profile.draw'));
   await app.drawSignature();
-  await app.pressRow(app.t('actions.save'));
+  await app.pressInSheet(app.t('actions.done'));
+  await app.goBack();
   await expect(app.getButton(app.t('profile:signature.replace'))).toBeVisible();
   await capture('profile/signature');
 });

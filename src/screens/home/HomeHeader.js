@@ -41,7 +41,7 @@ export function HomeHeader({
             <AppText
               variant="secondary"
               color="onHeaderSecondary"
-              numberOfLines={2}
+              numberOfLines={1}
               maxFontSizeMultiplier={1.3}
             >
               {joinDetails(t(`common:roles.${role}`), badgeNo)}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Banner, PERMIT_VERDICT_APPEARANCES } from '../../components';
+import { Banner, PERMIT_VERDICT_APPEARANCES, PillRow } from '../../components';
 import { assessPermits } from '../../domain/permitVerdict';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useValidityFormatter } from '../permit/useValidityFormatter';
+import { OverSurfacePill } from './PropertyPills';
 
 export function PermitBanner({ property }) {
   const { t } = useTranslation('permit');
@@ -16,10 +17,7 @@ export function PermitBanner({ property }) {
   );
   return (
     <Banner
-      title={joinDetails(
-        t(`common:permitSummaries.${verdict}`),
-        isOverSurface && t('property:overSurface'),
-      )}
+      title={t(`common:permitSummaries.${verdict}`)}
       message={
         permit
           ? joinDetails(permit.permitNo, formatValidity(permit))
@@ -29,6 +27,12 @@ export function PermitBanner({ property }) {
         navigation.navigate('PermitVerification', { propertyId: property.id })
       }
       {...PERMIT_VERDICT_APPEARANCES[verdict]}
-    />
+    >
+      {isOverSurface && (
+        <PillRow>
+          <OverSurfacePill />
+        </PillRow>
+      )}
+    </Banner>
   );
 }

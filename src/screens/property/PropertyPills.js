@@ -8,6 +8,11 @@ import {
 import { countDaysBetween } from '../../domain/deadline';
 import { assessPermits } from '../../domain/permitVerdict';
 
+export function OverSurfacePill() {
+  const { t } = useTranslation('property');
+  return <Pill tone="warning" icon="resize" label={t('overSurface')} />;
+}
+
 /** The permit verdict of a property, and whatever else needs attention there. */
 export function PropertyPills({ property, today }) {
   const { t } = useTranslation('property');
@@ -31,9 +36,7 @@ export function PropertyPills({ property, today }) {
           label={t('overdue', { count: overdueDayCount })}
         />
       )}
-      {isOverSurface && (
-        <Pill tone="warning" icon="resize" label={t('overSurface')} />
-      )}
+      {isOverSurface && <OverSurfacePill />}
       {property.registration === 'reported' && (
         <Pill tone="primary" icon="flag" label={t('reported.title')} />
       )}

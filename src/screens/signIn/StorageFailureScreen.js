@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState } from '../../components';
+import { Banner, Button } from '../../components';
 import { useProblemMessage } from '../../hooks/useProblemMessage';
 import { useSession } from '../../hooks/useSession';
 import { BrandLayout } from './BrandLayout';
@@ -21,8 +21,9 @@ export function StorageFailureScreen() {
   );
   return (
     <BrandLayout footer={footer}>
-      <EmptyState
-        icon="server-outline"
+      <Banner
+        role="alert"
+        icon="alert-circle"
         tone="danger"
         title={t('storageFailure.title')}
         message={`${getProblemMessage(problem)} ${t('storageFailure.message')}`}

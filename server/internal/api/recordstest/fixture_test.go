@@ -133,7 +133,7 @@ func (f fixture) getPDF(id uuid.UUID) []byte {
 }
 
 func (f fixture) getProperty() openapi.Property {
-	return apitest.Decode[openapi.Property](f.Supervisor.Get("/properties/"+f.propertyID.String()), http.StatusOK)
+	return f.Supervisor.GetProperty(f.propertyID)
 }
 
 func (f fixture) isWorkStopped() bool {

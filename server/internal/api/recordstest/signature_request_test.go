@@ -16,7 +16,7 @@ func (f fixture) requestSignature(overrides ...fields) uuid.UUID {
 }
 
 func (f fixture) downloadSignatureRequest() openapi.SignatureRequest {
-	changes, _ := downloadChanges(f.Compliance, "")
+	changes, _ := f.Compliance.DownloadChanges("")
 	return *filterChanges(changes, func(change openapi.Change) *openapi.SignatureRequest { return change.SignatureRequest })[0]
 }
 

@@ -4,8 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components';
 import { usePermission } from '../../hooks/usePermission';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { useAssignedPropertiesQuery } from '../../store/localQueries';
+import { useRegisterPresenceQuery } from '../../store/homeQueries';
 import { FLOATING_SHADOW, makeStyles, radius, spacing } from '../../theme';
 import { FilterChips } from './FilterChips';
 import { HomeHeader } from './HomeHeader';
@@ -17,11 +16,8 @@ const FLOATING_BUTTON_INSET = 72;
 
 /** An officer with no assigned property starts on Nearby. */
 function useDefaultFilter() {
-  const { lastDownloadedAt } = useSyncStatus();
-  const { data: assignedProperties } = useAssignedPropertiesQuery();
-  return lastDownloadedAt && assignedProperties?.length === 0
-    ? 'nearby'
-    : 'assigned';
+  const { data } = useRegisterPresenceQuery();
+  return data?.hasProperties && !data.hasAssignments ? 'nearby' : 'assigned';
 }
 
 export function HomeScreen({ navigation }) {

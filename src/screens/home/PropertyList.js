@@ -3,6 +3,7 @@ import { Banner, List } from '../../components';
 import { usePermission } from '../../hooks/usePermission';
 import { usePosition } from '../../hooks/usePosition';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useRegisterPresenceQuery } from '../../store/homeQueries';
 import { PropertyCard } from '../property/PropertyCard';
 import { DownloadNotice } from './DownloadNotice';
 import { Shortcuts } from './Shortcuts';
@@ -37,11 +38,16 @@ export function PropertyList({ filter, bottomInset }) {
   const canSupervise = usePermission('supervise');
   const { lastDownloadedAt, problem, state, syncNow } = useSyncStatus();
   const { properties, error, refetch } = useFilteredProperties(filter);
+  const { data: presence } = useRegisterPresenceQuery();
   // Before the first download, an empty list says nothing about the register.
   const isAwaitingDownload = !lastDownloadedAt && !properties?.length;
   const downloadError =
     state === 'offline' ? { code: 'network_unreachable' } : problem;
-  const emptyKey = filter === 'nearby' && canSupervise ? 'register' : filter;
+  const emptyRegisterKey = canSupervise ? 'registerForSupervisor' : 'register';
+  const emptyKey =
+    filter === 'assigned' && presence?.hasProperties
+      ? 'assigned'
+      : emptyRegisterKey;
   return (
     <List
       items={isAwaitingDownload ? undefined : properties}

@@ -61,6 +61,20 @@ func DeriveStates(tx *gorm.DB, rows []Row) ([]DerivedState, error) {
 	return states, nil
 }
 
+// deriveInitialState skips the queries when no record can precede the new document row. Its photos can,
+// when an earlier record listed them, and after a restore anything can.
+func deriveInitialState(tx *gorm.DB, row Row) (DerivedState, error) {
+	isRecovering, err := record.IsRecovering(tx, row.Content.ReceivedAt)
+	if err != nil || (!isRecovering && len(record.GetValue(row.Content.Photos)) == 0) {
+		return deriveState(row, nil, PhotoIndex{}), err
+	}
+	states, err := DeriveStates(tx, []Row{row})
+	if err != nil {
+		return DerivedState{}, err
+	}
+	return states[0], nil
+}
+
 func loadFacts(tx *gorm.DB, documentIDs database.UUIDs) (map[uuid.UUID][]fact, error) {
 	var facts []fact
 	err := tx.Raw(`

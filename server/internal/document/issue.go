@@ -85,13 +85,11 @@ func insertDocument(tx *gorm.DB, actor officer.Actor, propertyCase record.Case, 
 		}
 	}
 
-	// Records can precede their document: the photos of a signature request, and anything after a restore.
 	row := Row{ID: content.ID, Content: content, Revision: 1}
-	states, err := DeriveStates(tx, []Row{row})
-	if err != nil {
+	var err error
+	if row.DerivedState, err = deriveInitialState(tx, row); err != nil {
 		return row, err
 	}
-	row.DerivedState = states[0]
 	if err := propertyCase.MarkChanged(tx); err != nil {
 		return row, err
 	}

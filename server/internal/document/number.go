@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"aplomb/server/internal/audit"
 	"aplomb/server/internal/record"
@@ -79,7 +80,7 @@ func ReserveRanges(tx *gorm.DB, now time.Time, rangeSize int) ([]ReservedRange, 
 
 func reserveRange(tx *gorm.DB, now time.Time, prefix string, year, rangeSize int) (ReservedRange, error) {
 	reserved := ReservedRange{ID: uuid.New(), Prefix: prefix, Year: year, ReservedAt: now}
-	if err := tx.Raw(advanceCounterSQL, prefix, year, rangeSize).Row().Scan(&reserved.LastSequence); err != nil {
+	if err := tx.Raw("?", buildCounterAdvance(prefix, year, rangeSize)).Row().Scan(&reserved.LastSequence); err != nil {
 		return reserved, err
 	}
 	reserved.FirstSequence = reserved.LastSequence - rangeSize + 1
@@ -96,12 +97,16 @@ func reserveRange(tx *gorm.DB, now time.Time, prefix string, year, rangeSize int
 	})
 }
 
-// advanceCounterSQL takes a prefix, a year and an increment. The row stays locked until the commit,
-// so a rollback leaves no gap.
-const advanceCounterSQL = `
-	INSERT INTO document_counters AS counter (prefix, year, last_sequence) VALUES (?, ?, ?)
-	ON CONFLICT (prefix, year) DO UPDATE SET last_sequence = counter.last_sequence + excluded.last_sequence
-	RETURNING last_sequence`
+// buildCounterAdvance returns the statement that adds increment to a counter and returns its value. The row
+// stays locked until the commit, so a rollback leaves no gap. Transactions queue on the advisory lock,
+// which wakes one waiter at a time, where the row's lock would wake them all to compete again.
+func buildCounterAdvance(prefix string, year, increment int) clause.Expr {
+	return gorm.Expr(`
+		INSERT INTO document_counters AS counter (prefix, year, last_sequence)
+		SELECT ?, ?, ? FROM pg_advisory_xact_lock(hashtext(?), ?)
+		ON CONFLICT (prefix, year) DO UPDATE SET last_sequence = counter.last_sequence + excluded.last_sequence
+		RETURNING last_sequence`, prefix, year, increment, prefix, year)
+}
 
 // findReclaimableNumber reports whether text is a number with prefix that is reserved and not yet taken.
 func findReclaimableNumber(tx *gorm.DB, text, prefix string) (Number, bool, error) {
@@ -121,7 +126,7 @@ func findReclaimableNumber(tx *gorm.DB, text, prefix string) (Number, bool, erro
 // type waits for the counter from this statement to the commit. A number without a Sequence takes the
 // counter's next one.
 func insertNumbered(tx *gorm.DB, row Row, number Number, entry audit.Entry) (string, error) {
-	sequence := gorm.Expr(advanceCounterSQL, number.Prefix, number.Year, 1)
+	sequence := buildCounterAdvance(number.Prefix, number.Year, 1)
 	if number.Sequence != 0 {
 		sequence = gorm.Expr("SELECT ?::integer", number.Sequence)
 	}

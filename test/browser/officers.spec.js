@@ -1,4 +1,5 @@
 import { expect, test } from '../harness';
+import { issueOnServer } from '../harness/documentSteps';
 import { chooseInSheet } from '../harness/importSteps';
 import { inviteOfficer, openManagement } from '../harness/supervisorSteps';
 
@@ -60,7 +61,11 @@ test('a deactivated officer gets 401, and their documents remain', async ({
   app,
   server,
 }) => {
-  const summons = await server.issueSummons(await server.createProperty());
+  const summons = await issueOnServer(
+    server,
+    'sworn',
+    await server.createProperty(),
+  );
   await openManagement(app, 'officers');
   await app.pressRow('Awa Diallo');
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { createProvisionalNumber } from '../../src/domain/provisionalNumber';
 import { createIssue } from '../fixtures/records';
+import { issueOnServer } from './documentSteps';
 import { openOverview } from './importSteps';
 
 /** From Sign-in. `entry` is a key of `overview:manage`. */
@@ -32,8 +33,7 @@ export async function inviteOfficer(app, { fullName, email, badgeNo }) {
 /** Posts a Work Stoppage Order as a control officer, which the server refuses. */
 export async function createRefusal(server, property) {
   await expect(
-    server.issueSummons(property, {
-      login: 'control',
+    issueOnServer(server, 'control', property, {
       type: 'stoppage',
       observations: 'Concrete is being poured on the third storey.',
     }),

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FormScreen, TextField } from '../../components';
 import { OnlineOnlyBanner } from '../../components/OnlineOnlyBanner';
 import constraints from '../../domain/constraints.gen.json';
@@ -61,6 +62,7 @@ export function ChecklistFormScreen({ route }) {
         hint={t('checklists.itemsHint')}
         requiredMessage={t('checklists.itemsRequired')}
         maxLineCount={constraints.ChecklistTemplate.items.maxItems}
+        inputProps={{ inputStyle: styles.items }}
       />
       {template && (
         <RemoveButton name={template.name} onRemove={removeTemplate} />
@@ -68,3 +70,5 @@ export function ChecklistFormScreen({ route }) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ items: { minHeight: 280 } });

@@ -16,7 +16,7 @@ test.use({ seed: 'logins' });
 let property;
 
 test.beforeEach(async ({ server }) => {
-  property = await server.createProperty();
+  property = await server.createProperty({ assignedTo: ['supervisor'] });
 });
 
 const listPhotos = async server =>

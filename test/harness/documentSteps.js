@@ -67,10 +67,8 @@ export async function openForm(app, property, action) {
   await app.press(app.t(`property:actions.${action}`));
 }
 
-/** From Home. It opens the property first, because the search covers only cached case histories. */
-export async function openDocument(app, { number, snapshot }) {
-  await app.openProperty(snapshot.address);
-  await app.goBack();
+/** From Home. The document is the officer's own, or on a property assigned to them. */
+export async function openDocument(app, { number }) {
   await app.search(number);
   await app.pressRow(number);
   await expect(app.page.getByRole('heading', { name: number })).toBeVisible();

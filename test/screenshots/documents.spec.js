@@ -19,6 +19,7 @@ test.beforeEach(async ({ server }) => {
     parcelRef: 'AB-0412',
     ownerName: 'Jean Kouassi',
     developerName: 'Horizon Homes',
+    assignedTo: ['supervisor'],
   });
 });
 

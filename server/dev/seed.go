@@ -71,14 +71,14 @@ func seedOfficer(ctx context.Context, application *app.App, login testLogin) (of
 		return row, result.Error
 	}
 	input := openapi.OfficerInput{ID: id, Email: login.Email, FullName: login.FullName, BadgeNo: login.BadgeNo, Role: login.Role}
-	if _, err := application.Handler.CoreHandler.Accounts.CreateOfficer(ctx, input); err != nil {
+	if _, err := application.Handler.Accounts.CreateOfficer(ctx, input); err != nil {
 		return row, err
 	}
 	return officer.Find(db, id)
 }
 
 func seedSettings(ctx context.Context, application *app.App, supervisor officer.Actor) error {
-	service := application.Handler.CoreHandler.Settings
+	service := application.Handler.Settings
 	settings, err := service.GetSettings(ctx)
 	if err != nil || settings.Revision > 1 {
 		return err

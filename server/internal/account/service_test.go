@@ -128,6 +128,21 @@ func TestDeactivatedOfficersNextRequestIs401(t *testing.T) {
 	server.Control.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
 }
 
+func TestDeactivatedOfficersDocumentsRemain(t *testing.T) {
+	server := apitest.NewServer(t)
+	input := openapi.SummonsInput{
+		ID: uuid.New(), PropertyID: server.AddProperty().ID, Type: openapi.SummonsTypeWarning, Reasons: []string{"no_permit"},
+		DeadlineDays: 15, RecipientName: "Jean Kouassi", ProvisionalNumber: "PROV-7K3M-9QX2", IssuedAt: server.App.Now(),
+		Snapshot: openapi.Snapshot{Address: "18 Acacia Avenue", PermitVerdict: openapi.PermitVerdictNone, SettingsRevision: 1},
+	}
+	expected := apitest.Decode[openapi.Document](server.Control.Post("/summonses", input), http.StatusCreated)
+
+	editOfficer(server, server.Control.Officer.ID, deactivateOfficer).RequireStatus(http.StatusOK)
+
+	actual := apitest.Decode[openapi.Document](server.Supervisor.Get("/documents/"+input.ID.String()), http.StatusOK)
+	assert.Equal(t, expected, actual)
+}
+
 func TestReactivatedOfficerMustSignInAgain(t *testing.T) {
 	server := apitest.NewServer(t)
 	editOfficer(server, server.Control.Officer.ID, deactivateOfficer).RequireStatus(http.StatusOK)

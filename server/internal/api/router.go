@@ -19,10 +19,7 @@ type Handler struct {
 	*RecordsHandler
 	*GeoHandler
 	*RegisterHandler
-	unimplementedOperations
 }
-
-type unimplementedOperations struct{ openapi.StrictServerInterface }
 
 // NewRouter returns the server's HTTP handler.
 func NewRouter(handler Handler, now func() time.Time) (http.Handler, error) {
@@ -48,7 +45,7 @@ func NewRouter(handler Handler, now func() time.Time) (http.Handler, error) {
 	handler.registerPublicPages(router)
 
 	apiRoutes := router.Group("",
-		authenticateRequest(operations, handler.CoreHandler.Sessions, now),
+		authenticateRequest(operations, handler.Sessions, now),
 		validateRequest(operations, handler.recordInvalidRequest))
 	strictHandler := openapi.NewStrictHandlerWithOptions(handler, []openapi.StrictMiddlewareFunc{copyContext}, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingError,

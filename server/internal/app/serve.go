@@ -23,7 +23,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener, handler http.Han
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.Jobs.Run(ctx) })
 	group.Go(func() error {
-		a.Handler.CoreHandler.Hub.Run(ctx)
+		a.Handler.Hub.Run(ctx)
 		return nil
 	})
 	group.Go(func() error {

@@ -30,7 +30,7 @@ const (
 func runHub(t *testing.T, application *app.App) context.CancelFunc {
 	ctx, cancel := context.WithCancel(t.Context())
 	var group sync.WaitGroup
-	group.Go(func() { application.Handler.CoreHandler.Hub.Run(ctx) })
+	group.Go(func() { application.Handler.Hub.Run(ctx) })
 	t.Cleanup(group.Wait)
 	return cancel
 }

@@ -137,7 +137,7 @@ func (s *Server) AddOfficer(role openapi.Role) *Client {
 	row.AuthIssuer, row.AuthSubject = &s.App.Config.OIDC.IssuerURL, new(row.Email)
 	require.NoError(s.t, s.DB.Create(&row).Error)
 	device := NewSessionInput("", "device-"+suffix).Device
-	session, err := s.App.Handler.CoreHandler.Sessions.Start(s.DB, row, device)
+	session, err := s.App.Handler.Sessions.Start(s.DB, row, device)
 	require.NoError(s.t, err)
 
 	client := s.Anonymous.WithToken(session.Token)

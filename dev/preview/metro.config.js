@@ -7,6 +7,8 @@ const defaultConfig = getDefaultConfig(projectRoot);
 
 module.exports = mergeConfig(defaultConfig, {
   projectRoot,
+  // Only errors are printed, so that the addresses of `npm run dev` stay in view.
+  reporter: { update: ({ error }) => error && console.error(error.message) },
   resolver: {
     platforms: ['web'],
     sourceExts: [...defaultConfig.resolver.sourceExts, 'mjs'],

@@ -12,16 +12,13 @@ const METRO_CONFIG_PATH = path.resolve(
 async function buildPreviewBundle(bundlePath) {
   const config = await loadConfig({ config: METRO_CONFIG_PATH });
   // A development bundle, so that React's warnings reach the console.
-  await runBuild(
-    { ...config, reporter: { update() {} } },
-    {
-      entry: 'dev/index.web.js',
-      platform: 'web',
-      dev: true,
-      minify: false,
-      bundleOut: bundlePath,
-    },
-  );
+  await runBuild(config, {
+    entry: 'dev/index.web.js',
+    platform: 'web',
+    dev: true,
+    minify: false,
+    bundleOut: bundlePath,
+  });
 }
 
 /** Playwright's global setup: builds the app and the dev server once for all tests. */

@@ -10,7 +10,7 @@ async function renderPages(uri) {
   const canvases = [];
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
     const page = await pdf.getPage(pageNumber);
-    const viewport = page.getViewport({ scale: 1.5 });
+    const viewport = page.getViewport({ scale: 1.25 });
     const canvas = Object.assign(document.createElement('canvas'), {
       width: viewport.width,
       height: viewport.height,

@@ -63,12 +63,12 @@
       </fieldset>
     </form>
     <div class="panel">
-      <h2>Last ticket</h2>
-      <p id="no-ticket">Nothing has been printed.</p>
-      <img id="ticket" alt="The last printed ticket" hidden />
       <h2>Sent to other apps</h2>
       <p id="nothing-shared">Nothing has been shared.</p>
       <ol id="shared-items" reversed></ol>
+      <h2>Last ticket</h2>
+      <p id="no-ticket">Nothing has been printed.</p>
+      <img id="ticket" alt="The last printed ticket" hidden />
     </div>
   </body>
 </html>

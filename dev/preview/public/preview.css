@@ -61,7 +61,7 @@ label {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  min-height: 34px;
+  min-height: 38px;
 }
 input[type='number'],
 select,

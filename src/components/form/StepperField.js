@@ -60,6 +60,11 @@ export function StepperField({ step = 1, getUnit, children, ...props }) {
 
 const styles = StyleSheet.create({
   stepper: { justifyContent: 'space-between', paddingHorizontal: 0 },
-  box: { gap: spacing.xs, width: 120 },
+  box: {
+    gap: spacing.xs,
+    width: 120,
+    paddingLeft: 0,
+    paddingRight: spacing.xl,
+  },
   number: { textAlign: 'right', fontWeight: '700' },
 });

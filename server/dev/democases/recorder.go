@@ -31,9 +31,9 @@ type recorder struct {
 
 func (r *recorder) getTime() time.Time { return r.now }
 
-// setDaysAgo dates the following records.
+// setDaysAgo dates the following records on the morning of an earlier day.
 func (r *recorder) setDaysAgo(dayCount int) {
-	r.now = r.application.Now().AddDate(0, 0, -dayCount).Add(-2 * time.Hour)
+	r.now = r.application.Now().AddDate(0, 0, -dayCount).Truncate(24 * time.Hour).Add(8*time.Hour + time.Duration(dayCount)*3*time.Minute)
 }
 
 func (r *recorder) run(step func() error) {

@@ -19,6 +19,8 @@ const (
 	// MaxByteCount is the size limit of a photo.
 	MaxByteCount  = 10 << 20
 	maxPixelCount = 25_000_000
+	// maxEdgePixels is the largest edge that the PDF library embeds.
+	maxEdgePixels = 16_384
 )
 
 func newFileProblem(status int, code, message string) error {
@@ -40,8 +42,9 @@ func validateFile(data []byte, actualHash, expectedHash string) (width, height i
 		err = newFileProblem(unprocessable, "photo_truncated", inspectError.Error())
 	case inspectError != nil:
 		err = newFileProblem(unprocessable, "photo_not_jpeg", inspectError.Error())
-	case width*height > maxPixelCount:
-		err = newFileProblem(unprocessable, "photo_too_many_pixels", fmt.Sprintf("image is %d x %d pixels; the limit is 25 megapixels", width, height))
+	case width*height > maxPixelCount || max(width, height) > maxEdgePixels:
+		err = newFileProblem(unprocessable, "photo_too_many_pixels",
+			fmt.Sprintf("image is %d x %d pixels; the limits are 25 megapixels and %d pixels an edge", width, height, maxEdgePixels))
 	case actualHash != expectedHash:
 		err = newFileProblem(unprocessable, "photo_hash_mismatch", fmt.Sprintf("file has SHA-256 %s, but sha256 is %s", actualHash, expectedHash))
 	}

@@ -55,6 +55,9 @@ dl div {
   padding: 12px 0;
   border-top: 1px solid var(--border);
 }
+@media (max-width: 23rem) {
+  dl div { flex-direction: column; align-items: flex-start; }
+}
 dt { color: var(--secondary); }
 dd { font-weight: 600; }
 .number { font-variant-numeric: tabular-nums; }

@@ -49,6 +49,7 @@ func TestBadFileGetsItsCauseAndStoresNothing(t *testing.T) {
 		{valid[:len(valid)-100], nil, http.StatusUnprocessableEntity, "photo_truncated"},
 		{[]byte("\x89PNG\r\n\x1a\n"), nil, http.StatusUnprocessableEntity, "photo_not_jpeg"},
 		{setJPEGSize(valid, 5001, 5000), nil, http.StatusUnprocessableEntity, "photo_too_many_pixels"},
+		{setJPEGSize(valid, 20000, 100), nil, http.StatusUnprocessableEntity, "photo_too_many_pixels"},
 		{valid, fields{"sha256": audit.HashBytes(nil)}, http.StatusUnprocessableEntity, "photo_hash_mismatch"},
 		{slices.Concat(valid, make([]byte, photo.MaxByteCount)), nil, http.StatusRequestEntityTooLarge, "photo_too_large"},
 	}

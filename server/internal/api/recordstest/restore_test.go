@@ -1,6 +1,7 @@
 package recordstest
 
 import (
+	"math/rand/v2"
 	"net/http"
 	"testing"
 	"time"
@@ -99,6 +100,32 @@ func TestRecordsSentBeforeTheirLostDocumentApplyWhenItArrives(t *testing.T) {
 	assert.True(t, actual.PhotosComplete)
 	assert.False(t, f.isWorkStopped())
 	f.verifyIntegrity()
+}
+
+func TestStateAfterARestoreDoesNotDependOnTheOrderOfArrival(t *testing.T) {
+	f := newFixture(t)
+	f.reserveRanges(10)
+	random := rand.New(rand.NewPCG(1, 1))
+
+	for range 8 {
+		site, id, photo := f.forProperty(f.AddProperty().ID), uuid.New(), newPhoto(1)
+		sends := []func(){
+			func() { site.issueStoppage(fields{"id": id}, listPhotos(photo)) },
+			func() { site.addPhoto(photo, newOwner("summons", id)) },
+			func() { site.recordFollowUp(id, "referred") },
+			func() { site.recordFollowUp(id, "extended", fields{"dueOn": "2031-05-01"}) },
+			func() { site.recordFollowUp(id, "extended", fields{"dueOn": "2031-04-01"}) },
+			func() { issue(f.Sworn, "/liftings", site.newLifting(id)) },
+		}
+
+		for _, index := range random.Perm(len(sends)) {
+			sends[index]()
+		}
+
+		stoppage := f.getDocument(id)
+		actual := []any{*stoppage.FollowUpStatus, stoppage.CurrentDueOn.String(), stoppage.PhotosComplete, site.isWorkStopped()}
+		assert.Equal(t, []any{openapi.FollowUpStatusLifted, "2031-05-01", true, false}, actual)
+	}
 }
 
 func TestDocumentOnALostSettingsRevisionIsFlaggedAndRendered(t *testing.T) {

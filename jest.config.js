@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGES = [
   '@rneui',
   '@shopify',
   '@ungap',
+  'dejavu-fonts-ttf',
   'exifreader',
   'geolib',
   'immer',

@@ -10,13 +10,15 @@ const MAX_RECONNECT_DELAY_MS = 30000;
 
 /**
  * Creates the SignalR connection of one session. It reconnects without limit once it has connected.
- * `onReconnected` is the moment to download what was missed.
+ * `onReconnected` is the moment to download what was missed. `onClosed` follows `disconnect` or
+ * the end of the session.
  */
 export function createHub({
   services,
   token,
   onDocumentChanged,
   onReconnected,
+  onClosed,
 }) {
   const connection = new HubConnectionBuilder()
     .withUrl(`${services.serverUrl}/hub`, {
@@ -36,6 +38,7 @@ export function createHub({
     onDocumentChanged(notification);
   });
   connection.onreconnected(onReconnected);
+  connection.onclose(onClosed);
 
   return {
     /** Never rejects: polling covers a failure, and the next download calls this again. */

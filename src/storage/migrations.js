@@ -119,6 +119,7 @@ const MAP_INDEX = [
 
 const DEVICE_TABLES = [
   // One row is both a record written on this phone (json) and its request (path, body).
+  // received_at is by the server's clock; the other times are by the phone's corrected clock.
   `CREATE TABLE outbox (
     sequence INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
@@ -128,6 +129,7 @@ const DEVICE_TABLES = [
     status TEXT NOT NULL CHECK (status IN ('pending', 'failed', 'synced', 'abandoned')),
     created_at INTEGER NOT NULL,
     settled_at INTEGER,
+    received_at INTEGER,
     problem TEXT,
     dependency_ids TEXT NOT NULL,
     search_text TEXT,
@@ -136,7 +138,7 @@ const DEVICE_TABLES = [
     body TEXT NOT NULL,
     draft TEXT
   )`,
-  `CREATE INDEX outbox_status ON outbox (status)`,
+  `CREATE INDEX outbox_status ON outbox (status, received_at)`,
   `CREATE INDEX outbox_property ON outbox (property_id)`,
   `CREATE TRIGGER outbox_keep_unsent BEFORE DELETE ON outbox WHEN old.status != 'synced'
     BEGIN SELECT RAISE(ABORT, 'only a synced outbox item can be deleted'); END`,

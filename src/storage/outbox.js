@@ -73,10 +73,12 @@ export async function findSendableItem(executor, { isPhoto, excludedIds }) {
 
 export async function markItemSynced(executor, record, syncedAt) {
   await executor.execute(
-    `UPDATE outbox SET status = 'synced', settled_at = ?, problem = NULL, search_text = ?, json = ?
+    `UPDATE outbox SET status = 'synced', settled_at = ?, received_at = ?, problem = NULL,
+      search_text = ?, json = ?
     WHERE id = ?`,
     [
       syncedAt,
+      Date.parse(record.receivedAt ?? record.createdAt),
       createRecordSearchText(record),
       JSON.stringify(record),
       record.id,
@@ -132,10 +134,10 @@ export async function requeueAfterRestore(executor) {
   );
 }
 
-export async function deleteItemsSyncedBefore(executor, time) {
+export async function deleteItemsReceivedBefore(executor, serverTime) {
   await executor.execute(
-    `DELETE FROM outbox WHERE status = 'synced' AND settled_at < ?`,
-    [time],
+    `DELETE FROM outbox WHERE status = 'synced' AND received_at < ?`,
+    [serverTime],
   );
 }
 

@@ -2,7 +2,7 @@ import { fetchChanges } from '../api/changes';
 import { fetchAssignedProperties } from '../api/properties';
 import { markHistoriesOutdated } from '../storage/caseHistories';
 import {
-  deleteItemsSyncedBefore,
+  deleteItemsReceivedBefore,
   requeueAfterRestore,
 } from '../storage/outbox';
 import {
@@ -82,9 +82,9 @@ export function createDownloader(
     if (!page.hasMore) {
       await deleteStaleProperties(transaction);
       // The server has just accepted the cursor, so it has not lost these items to a restore.
-      await deleteItemsSyncedBefore(
+      await deleteItemsReceivedBefore(
         transaction,
-        feedState.completedAt - RETENTION_MS,
+        clock.getLastServerTime() - RETENTION_MS,
       );
     }
     await writeSyncState(transaction, 'feed', feedState);

@@ -230,6 +230,21 @@ describe('after the server is restored from a backup', () => {
     expect(app.state.account.settings.revision).toBe(1);
   });
 
+  test('a phone clock that jumps during a download does not shorten the 30 days', async () => {
+    await app.actions.issueDocument(createIssue(property));
+    await app.waitForSync();
+    app.phone.interceptRequest = (request, send) => {
+      app.phone.clockOffsetMs += 45 * DAY_MS;
+      return send(request);
+    };
+    await app.syncNow();
+    app.phone.interceptRequest = passThrough;
+
+    await restoreAndSignIn();
+
+    expect(api.store.list('document')).toHaveLength(1);
+  });
+
   test.each([
     [29, 1],
     [31, 0],

@@ -94,6 +94,18 @@ test('in the background, the app neither polls nor keeps the hub open', async ()
   expect(api.hub.countConnections()).toBe(0);
 });
 
+test('a session that the server ends returns the app to sign-in, with no timer', async () => {
+  const app = await startConnectedApp('control');
+
+  api.endSessions();
+  await waitUntil(() => app.session.status !== 'signedIn');
+
+  expect(app.session).toMatchObject({
+    status: 'signedOut',
+    problem: { code: 'unauthenticated' },
+  });
+});
+
 test('signing out closes the hub', async () => {
   const app = await startConnectedApp('control');
 

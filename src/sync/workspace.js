@@ -11,6 +11,7 @@ import { readFeedState } from './downloader';
 import { watchDate } from './dateWatcher';
 import { openDrafts } from './drafts';
 import { createSyncEngine } from './engine';
+import { restoreReturnedRequests } from './returnedRequests';
 
 async function createContext(
   { services, session, observer, onUnauthorized },
@@ -54,6 +55,7 @@ async function assembleWorkspace(options, context) {
   const engine = createSyncEngine(context, {
     token: session.token,
     onAccountChanged: account.reload,
+    onDownloaded: () => restoreReturnedRequests(context, drafts),
   });
   observer.feedAdvanced(await readFeedState(database));
   const dateWatcher = watchDate(context, account);

@@ -57,7 +57,7 @@ export function createFakeApi({ clock = { now: () => Date.now() } } = {}) {
 
   let isOffline = false;
   const refusals = new Set();
-  const sessions = createSessions(store);
+  const sessions = createSessions(store, () => hub.closeEndedSessions());
   const hub = createFakeHub({
     findOfficer: sessions.findOfficer,
     isReachable: () => !isOffline && api.isHubEnabled,
@@ -132,11 +132,6 @@ export function createFakeApi({ clock = { now: () => Date.now() } } = {}) {
     }
   }
 
-  function endSessions() {
-    sessions.endAll();
-    hub.closeAll();
-  }
-
   const api = {
     serverUrl: SERVER_URL,
     network: { fetch, WebSocket: hub.WebSocket },
@@ -147,7 +142,7 @@ export function createFakeApi({ clock = { now: () => Date.now() } } = {}) {
     requests: [],
     latencyMs: 0,
     isHubEnabled: true,
-    endSessions,
+    endSessions: sessions.endAll,
 
     setOffline(nextIsOffline) {
       isOffline = nextIsOffline;
@@ -180,7 +175,7 @@ export function createFakeApi({ clock = { now: () => Date.now() } } = {}) {
 
     restore(backup) {
       store.restore(backup, Object.values(NUMBER_PREFIXES));
-      endSessions();
+      sessions.endAll();
     },
   };
   return api;

@@ -1,5 +1,6 @@
 const RECORD_SEPARATOR = '\x1e';
 const PING_TYPE = 6;
+const CLOSE_TYPE = 7;
 
 /** The server's side of SignalR, behind a WebSocket class for the real client. */
 export function createFakeHub({ findOfficer, isReachable }) {
@@ -10,10 +11,10 @@ export function createFakeHub({ findOfficer, isReachable }) {
     readyState = 0;
 
     constructor(url, _protocols, options) {
-      const token =
+      this.token =
         options?.headers.Authorization.replace('Bearer ', '') ??
         new URL(url).searchParams.get('access_token');
-      this.officerId = findOfficer(token)?.id;
+      this.officerId = findOfficer(this.token)?.id;
       Promise.resolve().then(() =>
         isReachable() && this.officerId ? this.open() : this.close(),
       );
@@ -49,6 +50,14 @@ export function createFakeHub({ findOfficer, isReachable }) {
     WebSocket: FakeWebSocket,
     countConnections: () => sockets.size,
     closeAll: () => sockets.forEach(socket => socket.close()),
+
+    closeEndedSessions() {
+      for (const socket of sockets) {
+        if (!findOfficer(socket.token)) {
+          socket.receive({ type: CLOSE_TYPE });
+        }
+      }
+    },
 
     notify({ id: documentId, officerId, number, state }) {
       for (const socket of sockets) {

@@ -3,7 +3,7 @@ import { Problem, validateBody } from './problem';
 
 const SESSION_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 
-export function createSessions(store) {
+export function createSessions(store, onSessionsEnded) {
   const grantsByCode = new Map();
   const officerIdsByToken = new Map();
 
@@ -40,6 +40,11 @@ export function createSessions(store) {
     return { token, expiresAt, profile: grant.profile };
   }
 
+  function endSessions(tokens) {
+    tokens.forEach(token => officerIdsByToken.delete(token));
+    onSessionsEnded();
+  }
+
   function updateSignature({ officer, body }) {
     validateBody('SignatureInput', body);
     return store.put('profile', {
@@ -51,7 +56,7 @@ export function createSessions(store) {
   return {
     authorize,
     findOfficer: token => store.find('profile', officerIdsByToken.get(token)),
-    endAll: () => officerIdsByToken.clear(),
+    endAll: () => endSessions([...officerIdsByToken.keys()]),
     routes: [
       {
         route: 'POST /auth/session',
@@ -62,7 +67,7 @@ export function createSessions(store) {
       {
         route: 'DELETE /auth/session',
         status: 204,
-        handle: ({ token }) => officerIdsByToken.delete(token),
+        handle: ({ token }) => endSessions([token]),
       },
       { route: 'GET /me', handle: ({ officer }) => officer },
       { route: 'PUT /me/signature', handle: updateSignature },

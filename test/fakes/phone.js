@@ -144,6 +144,8 @@ export function createFakePhone(backend) {
       return createServices(currentProcess);
     },
 
+    isProcessKilled: () => currentProcess.isKilled,
+
     /** From now on, nothing that the process does reaches storage or the network. */
     killProcess() {
       currentProcess.isKilled = true;

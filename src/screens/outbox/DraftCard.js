@@ -11,8 +11,10 @@ import {
 import { useActions } from '../../hooks/useActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { joinDetails } from '../../i18n/joinDetails';
 import { usePropertyQuery } from '../../store/localQueries';
 import { spacing } from '../../theme';
+import { joinLines } from './joinLines';
 import { useFailureSheet } from './useFailureSheet';
 import { useOpenDraft } from './useOpenDraft';
 
@@ -54,9 +56,7 @@ export function DraftCard({ draft }) {
       <ListRow
         icon={DOCUMENT_TYPE_ICONS[draft.type]}
         title={typeName}
-        subtitle={[property?.address, details.filter(Boolean).join(' · ')]
-          .filter(Boolean)
-          .join('\n')}
+        subtitle={joinLines(property?.address, joinDetails(...details))}
         hasChevron={false}
         onPress={() => openDraft(draft)}
         style={styles.row}

@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 import { Card, ListRow, Pill, ProgressBar } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { joinDetails } from '../../i18n/joinDetails';
 import { spacing } from '../../theme';
 import { describeEntry } from './describeEntry';
 import { FailureActions } from './FailureActions';
+import { joinLines } from './joinLines';
 import { RetryCountdown } from './RetryCountdown';
 
 const STATE_APPEARANCES = {
@@ -26,10 +28,6 @@ function getDestination({ id, entity, record }) {
     return ['SignatureRequest', { requestId: id }];
   }
   return ['PropertyDetail', { propertyId: record.propertyId ?? id }];
-}
-
-function joinDetails(details, separator) {
-  return details.filter(Boolean).join(separator);
 }
 
 export function OutboxCard({ entry }) {
@@ -53,10 +51,7 @@ export function OutboxCard({ entry }) {
         icon={icon}
         tone={appearance.tone}
         title={title}
-        subtitle={joinDetails(
-          [joinDetails(details, ' · '), joinDetails(notes, ' · ')],
-          '\n',
-        )}
+        subtitle={joinLines(joinDetails(...details), joinDetails(...notes))}
         accessory={<Pill {...appearance} label={t(`states.${state}`)} />}
         hasChevron={false}
         onPress={() => navigation.navigate(...getDestination(item))}

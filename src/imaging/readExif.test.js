@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { loadGraphics } from '../../test/fakes/graphics';
 import { createJpeg } from '../../test/fixtures/images';
 import { readExif } from './readExif';
@@ -40,4 +41,34 @@ test('returns nothing for a format that has no EXIF data', async () => {
   const bytes = new TextEncoder().encode('BM and then a bitmap header');
 
   expect(await readExif(bytes, 'UTC')).toEqual({});
+});
+
+test('corrupt EXIF data gives valid values or none', async () => {
+  const jpeg = createJpeg(await loadGraphics(), {
+    localTime: '2026:07:25 16:34:23',
+    lat: 50.25,
+    lon: 14.75,
+  });
+  const byteEdits = fc.array(fc.tuple(fc.nat(260), fc.nat(255)), {
+    minLength: 1,
+    maxLength: 8,
+  });
+
+  await fc.assert(
+    fc.asyncProperty(byteEdits, async edits => {
+      const bytes = jpeg.slice();
+      edits.forEach(([offset, value]) => bytes.fill(value, offset, offset + 1));
+
+      const {
+        takenAt = '2026-07-25',
+        lat = 0,
+        lon = 0,
+      } = await readExif(bytes, 'UTC');
+
+      expect(Date.parse(takenAt)).not.toBeNaN();
+      expect(Math.abs(lat)).toBeLessThanOrEqual(90);
+      expect(Math.abs(lon)).toBeLessThanOrEqual(180);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });

@@ -139,7 +139,7 @@ test('declaring a missing photo lost completes the document', async ({
   });
   await app.signIn('supervisor');
   await openDocument(app, summons);
-  await app.pressRow('Incomplete: 0 of 1 photo received');
+  await app.pressRow('Incomplete: 1 photo not received yet');
 
   await app.press('Declare lost, Photo 1');
   await app.pressInSheet('Declare it lost');

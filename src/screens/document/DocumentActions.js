@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components';
 import { getFormRoute, getIssuePermission } from '../../domain/documentTypes';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -14,6 +14,7 @@ import { useShareDocument } from './useShareDocument';
 export function DocumentActions({ document, isPdfCached }) {
   const { t } = useTranslation('document');
   const isOnline = useIsOnline();
+  const hasLargeText = useWindowDimensions().fontScale > 1.15;
   const { sharePdf, shareLink } = useShareDocument(document);
   const navigation = useNavigation();
   const canCorrect =
@@ -30,7 +31,7 @@ export function DocumentActions({ document, isPdfCached }) {
 
   return (
     <>
-      <View style={styles.secondaryActions}>
+      <View style={[styles.secondaryActions, hasLargeText && styles.wrapped]}>
         <Button
           variant="text"
           isCompact
@@ -39,6 +40,7 @@ export function DocumentActions({ document, isPdfCached }) {
           disabled={!canDownload && !isPdfCached}
           isLoading={sharePdf.isRunning}
           onPress={sharePdf.run}
+          style={styles.secondaryAction}
         />
         <Button
           variant="text"
@@ -48,6 +50,7 @@ export function DocumentActions({ document, isPdfCached }) {
           disabled={!canDownload}
           isLoading={shareLink.isRunning}
           onPress={shareLink.run}
+          style={styles.secondaryAction}
         />
         {canCorrect && (
           <Button
@@ -56,6 +59,7 @@ export function DocumentActions({ document, isPdfCached }) {
             icon="create-outline"
             label={t('createCorrection')}
             onPress={openCorrection}
+            style={styles.secondaryAction}
           />
         )}
       </View>
@@ -72,9 +76,11 @@ export function DocumentActions({ document, isPdfCached }) {
 const styles = StyleSheet.create({
   secondaryActions: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     justifyContent: 'space-around',
     marginVertical: -spacing.sm,
     marginHorizontal: -spacing.sm,
   },
+  wrapped: { flexWrap: 'wrap' },
+  secondaryAction: { flexShrink: 1 },
 });

@@ -10,9 +10,7 @@ import { ReviewSection } from '../review/ReviewSection';
 export function DocumentNotices({ document, photos, onShowDetails }) {
   const { t } = useTranslation('document');
   const { number, review } = document;
-  const settledCount = photos.filter(
-    photo => !isPhotoOutstanding(photo),
-  ).length;
+  const outstandingCount = photos.filter(isPhotoOutstanding).length;
 
   return (
     <View style={styles.notices}>
@@ -25,13 +23,12 @@ export function DocumentNotices({ document, photos, onShowDetails }) {
       ) : (
         <ReviewSection document={document} />
       )}
-      {Boolean(number) && settledCount < photos.length && (
+      {Boolean(number) && outstandingCount > 0 && (
         <Banner
           tone="warning"
           icon="images"
           title={t('photos.incomplete', {
-            number: settledCount,
-            count: photos.length,
+            count: outstandingCount,
           })}
           onPress={onShowDetails}
         />
@@ -40,7 +37,10 @@ export function DocumentNotices({ document, photos, onShowDetails }) {
   );
 }
 
-// An offset, not a top margin, so that the view takes no space when there is no notice.
 const styles = StyleSheet.create({
-  notices: { gap: spacing.sm, marginHorizontal: spacing.md, top: spacing.sm },
+  notices: {
+    gap: spacing.sm,
+    marginHorizontal: spacing.md,
+    marginTop: spacing.sm,
+  },
 });

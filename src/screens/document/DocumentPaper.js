@@ -59,7 +59,7 @@ const useStyles = makeStyles(({ colors }) => ({
   container: { flex: 1 },
   pdf: {
     flex: 1,
-    marginTop: spacing.md,
+    marginTop: spacing.sm,
     marginHorizontal: spacing.md,
     backgroundColor: colors.background,
   },

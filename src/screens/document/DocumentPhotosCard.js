@@ -80,12 +80,9 @@ function StalledPhotoRow({ document, photo, number }) {
 /** The photos that an issued document lists, from `listDocumentPhotos`, and those still outstanding. */
 export function DocumentPhotosCard({ document, photos }) {
   const { t } = useTranslation('document');
-  const settledCount = photos.filter(
-    photo => !isPhotoOutstanding(photo),
-  ).length;
+  const outstandingCount = photos.filter(isPhotoOutstanding).length;
   const progressLabel = t('photos.incomplete', {
-    number: settledCount,
-    count: photos.length,
+    count: outstandingCount,
   });
   const stalledPhotos = photos.filter(photo =>
     STALLED_STATUSES.includes(photo.syncStatus),
@@ -93,12 +90,12 @@ export function DocumentPhotosCard({ document, photos }) {
 
   return (
     <Card title={t('photo:field.label')}>
-      {settledCount < photos.length && (
+      {outstandingCount > 0 && (
         <>
           <AppText variant="secondary">{progressLabel}</AppText>
           <ProgressBar
             label={progressLabel}
-            fraction={settledCount / photos.length}
+            fraction={1 - outstandingCount / photos.length}
           />
         </>
       )}

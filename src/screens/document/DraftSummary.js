@@ -10,7 +10,7 @@ export function DraftSummary({ property, isSaved }) {
 
   return (
     <View style={styles.row}>
-      <AppText variant="secondary" style={styles.property}>
+      <AppText variant="secondary" numberOfLines={1} style={styles.property}>
         {joinDetails(property.address, property.parcelRef)}
       </AppText>
       {isSaved && <Icon name="checkmark" size={16} color="textSecondary" />}

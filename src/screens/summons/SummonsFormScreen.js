@@ -1,7 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { CheckboxListField, SegmentedField, TextField } from '../../components';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  CheckboxListField,
+  RadioListField,
+  SegmentedField,
+  TextField,
+} from '../../components';
 import { assessPermits } from '../../domain/permitVerdict';
 import {
   createEscalationValues,
@@ -19,6 +24,9 @@ import { PhotoField } from '../photo/PhotoField';
 import { DeadlineField } from './DeadlineField';
 import { RecipientField } from './RecipientField';
 
+// In less width, at the phone's text size, the name of a type does not fit a segment.
+const MIN_SEGMENTED_WIDTH = 360;
+
 const startsDraft = ({ reasons, photos }) =>
   reasons.length > 0 || photos.length > 0;
 
@@ -27,6 +35,9 @@ function SummonsForm({ property, draft, sourceDocument, initialValues }) {
   const { permissions } = useProfile();
   const settings = useSettings();
   const { verdict } = assessPermits(property, useToday());
+  const { width, fontScale } = useWindowDimensions();
+  const TypeField =
+    width / fontScale < MIN_SEGMENTED_WIDTH ? RadioListField : SegmentedField;
   const issuableTypes = listIssuableSummonsTypes(permissions);
   const isPreselected =
     verdict !== 'valid' && !initialValues && !sourceDocument;
@@ -59,7 +70,7 @@ function SummonsForm({ property, draft, sourceDocument, initialValues }) {
         reasons: listCurrentReasons(values.reasons),
       })}
     >
-      <SegmentedField
+      <TypeField
         name="type"
         label={t('type')}
         icon="megaphone-outline"

@@ -59,7 +59,10 @@ func seedDatabase(ctx context.Context, application *app.App, settings devConfig,
 			return err
 		}
 	}
-	return seedTown(ctx, application, options)
+	if err := seedTown(ctx, application, options); err != nil {
+		return err
+	}
+	return seedCases(ctx, application, options)
 }
 
 // seedOfficer derives the ID from the login's key, so an officer whom a tester has edited is not created again.

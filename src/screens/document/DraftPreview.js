@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Banner, Button, Screen } from '../../components';
 import { addDays } from '../../domain/deadline';
 import { toPhotoReference } from '../../domain/documentContent';
+import { getIssuePermission } from '../../domain/documentTypes';
+import { usePermission } from '../../hooks/usePermission';
 import { useToday } from '../../hooks/useToday';
 import { useDraftPdfUriQuery } from '../../store/fileQueries';
 import { spacing } from '../../theme';
@@ -13,6 +15,12 @@ import { useFinalizeDraft } from './useFinalizeDraft';
 export function DraftPreview({ draft, content }) {
   const { t } = useTranslation('document');
   const today = useToday();
+  // A draft can outlast the role that it was written in.
+  const isAllowed = usePermission(
+    content.type === 'report'
+      ? 'writeReport'
+      : getIssuePermission(content.type),
+  );
   const { label, isCommitting, finalizeDraft } = useFinalizeDraft({
     draft,
     content,
@@ -32,18 +40,29 @@ export function DraftPreview({ draft, content }) {
       title={t(`common:documentTypes.${content.type}`)}
       footer={
         <Button
+          disabled={!isAllowed}
           label={label}
           isLoading={isCommitting}
           onPress={finalizeDraft}
         />
       }
     >
-      <Banner
-        icon="eye"
-        title={t('draft.previewTitle')}
-        message={t('draft.previewMessage')}
-        style={styles.banner}
-      />
+      {isAllowed ? (
+        <Banner
+          icon="eye"
+          title={t('draft.previewTitle')}
+          message={t('draft.previewMessage')}
+          style={styles.banner}
+        />
+      ) : (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title={t('draft.forbiddenTitle')}
+          message={t('draft.forbiddenMessage')}
+          style={styles.banner}
+        />
+      )}
       <DocumentPaper document={document} isDraft pdfQuery={pdfQuery} />
     </Screen>
   );

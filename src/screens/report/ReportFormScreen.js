@@ -39,6 +39,9 @@ function ReportForm({ property, draft, initialValues }) {
       title={t('title')}
       property={property}
       draft={draft}
+      prepareValues={values =>
+        canSign ? values : { ...values, signatureUrl: null }
+      }
     >
       {returnedRequest && <ReturnBanner request={returnedRequest} />}
       <DateTimeField

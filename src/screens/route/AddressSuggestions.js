@@ -49,7 +49,7 @@ export function AddressSuggestions({ text, onPick, onDismiss }) {
     );
   }
   return (
-    <View>
+    <View style={styles.list}>
       <RowGroup isFirst>
         {suggestions.map(suggestion => (
           <SuggestionRow
@@ -73,6 +73,7 @@ export function AddressSuggestions({ text, onPick, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
+  list: { paddingTop: spacing.xs },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { useTileStatus } from '../../hooks/useTileStatus';
 import { radius, spacing, useIsDark } from '../../theme';
 
-/** A map above a MapPanel. It frames `framedPoints`, which must be memoised, whenever they change. */
+/** A map above a MapPanel. It frames `framedPoints` again whenever their extent changes. */
 export function RouteMap({ framedPoints, markers, path, style }) {
   const { t } = useTranslation('route');
   const { views } = useServices();
@@ -16,16 +16,18 @@ export function RouteMap({ framedPoints, markers, path, style }) {
   const { position } = usePosition();
   const { haveTilesFailed, onTilesLoaded } = useTileStatus();
   const mapRef = useRef(null);
+  const region = getEnclosingRegion(framedPoints);
+  const { lat, lon, latDelta, lonDelta } = region;
 
   useEffect(() => {
-    mapRef.current.moveToRegion(getEnclosingRegion(framedPoints));
-  }, [framedPoints]);
+    mapRef.current.moveToRegion({ lat, lon, latDelta, lonDelta });
+  }, [lat, lon, latDelta, lonDelta]);
 
   return (
     <View style={[styles.area, style]}>
       <views.Map
         ref={mapRef}
-        initialRegion={getEnclosingRegion(framedPoints)}
+        initialRegion={region}
         markers={markers}
         polyline={path}
         userPosition={position}
@@ -45,9 +47,7 @@ export function RouteMap({ framedPoints, markers, path, style }) {
         isFloating
         icon="scan-outline"
         label={t('recentre')}
-        onPress={() =>
-          mapRef.current.moveToRegion(getEnclosingRegion(framedPoints))
-        }
+        onPress={() => mapRef.current.moveToRegion(region)}
         style={styles.recentreButton}
       />
     </View>

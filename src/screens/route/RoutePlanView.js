@@ -1,99 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
-  AppText,
   Button,
   MapPanel,
-  MapPin,
   RowGroup,
   Screen,
   useSheets,
 } from '../../components';
 import { isPinned } from '../../domain/mapRegion';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useWorkspace } from '../../hooks/useWorkspace';
-import { joinDetails } from '../../i18n/joinDetails';
 import {
   useSaveRoutePlanMutation,
   useSetStopDoneMutation,
 } from '../../store/mapQueries';
-import { spacing } from '../../theme';
-import { decodePath } from './decodePath';
-import { DriveFigures } from './DriveFigures';
+import { makeStyles, spacing } from '../../theme';
 import { MapDataCredit } from './MapDataCredit';
-import { RouteMap } from './RouteMap';
-import { getStopTone, StopRow } from './StopRow';
+import { PlanMap } from './PlanMap';
+import { PlanSummary } from './PlanSummary';
+import { StopRow } from './StopRow';
 import { useOpenLink } from './useOpenLink';
-
-const listLegs = stops => stops.flatMap(stop => stop.leg ?? []);
-
-function PlanSummary({ plan: { stops, plannedAt } }) {
-  const { t } = useTranslation('route');
-  const { clock } = useWorkspace();
-  const { formatRelativeDateTime } = useFormatters();
-  const remainingStops = stops.filter(stop => !stop.isDone);
-  const remainingLegs = listLegs(remainingStops);
-  const sumLegs = key => remainingLegs.reduce((sum, leg) => sum + leg[key], 0);
-
-  return (
-    <View>
-      {remainingLegs.length > 0 ? (
-        <DriveFigures
-          durationSeconds={sumLegs('durationSeconds')}
-          distanceMeters={sumLegs('distanceMeters')}
-        />
-      ) : (
-        <AppText variant="pageTitle">
-          {remainingStops.length === 0
-            ? t('plan.complete')
-            : t('plan.remaining', { count: remainingStops.length })}
-        </AppText>
-      )}
-      <AppText variant="secondary">
-        {joinDetails(
-          t('plan.progress', {
-            count: stops.length - remainingStops.length,
-            total: stops.length,
-          }),
-          t('plan.plannedAt', {
-            dateTime: formatRelativeDateTime(plannedAt, clock.now()),
-          }),
-        )}
-      </AppText>
-    </View>
-  );
-}
-
-function PlanMap({ stops, onPressStop }) {
-  const { t } = useTranslation('route');
-  const [path, framedPoints] = useMemo(() => {
-    const points = listLegs(stops).flatMap(decodePath);
-    const pins = stops
-      .filter(stop => !stop.isUnreachable || points.length === 0)
-      .map(stop => stop.property)
-      .filter(isPinned);
-    return [points, [...points, ...pins]];
-  }, [stops]);
-
-  const markers = stops
-    .map((stop, index) => ({
-      id: stop.id,
-      lat: stop.property.lat,
-      lon: stop.property.lon,
-      label: t('plan.stopLabel', {
-        number: index + 1,
-        address: stop.property.address,
-      }),
-      element: <MapPin text={index + 1} tone={getStopTone(stop)} />,
-      renderKey: `${index} ${getStopTone(stop)}`,
-      onPress: () => onPressStop(stop),
-    }))
-    .filter(isPinned);
-
-  return <RouteMap framedPoints={framedPoints} markers={markers} path={path} />;
-}
 
 function usePlanActions() {
   const { t } = useTranslation('route');
@@ -130,6 +55,7 @@ function usePlanActions() {
 /** The stored round: its map, its stops in order, and the way to the next one. */
 export function RoutePlanView({ plan, onEdit }) {
   const { t } = useTranslation('route');
+  const styles = useStyles();
   const navigation = useNavigation();
   const { openNavigationApp } = useOpenLink();
   const { clearPlan, confirmClearPlan, toggleDone } = usePlanActions();
@@ -187,8 +113,13 @@ export function RoutePlanView({ plan, onEdit }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   panel: { maxHeight: '62%', gap: 0 },
   content: { gap: spacing.md, paddingBottom: spacing.sm },
-  footer: { gap: spacing.xs },
-});
+  footer: {
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

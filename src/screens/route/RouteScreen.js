@@ -66,10 +66,6 @@ function PropertyRoute({ property }) {
   const { id, address, lat, lon } = property;
   const { route, error, retry } = useRouteTo(property);
   const path = useMemo(() => route && decodePath(route), [route]);
-  const framedPoints = useMemo(
-    () => [{ lat, lon }, ...(path ?? [])],
-    [lat, lon, path],
-  );
   const { tone } = PERMIT_VERDICT_APPEARANCES[verdict];
   const marker = {
     id,
@@ -82,7 +78,11 @@ function PropertyRoute({ property }) {
 
   return (
     <>
-      <RouteMap framedPoints={framedPoints} markers={[marker]} path={path} />
+      <RouteMap
+        framedPoints={[property, ...(path ?? [])]}
+        markers={[marker]}
+        path={path}
+      />
       <MapPanel style={styles.panel}>
         <ScrollView contentContainerStyle={styles.details}>
           {route ? (

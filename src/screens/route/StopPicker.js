@@ -116,6 +116,14 @@ export function StopPicker({ initialProperties, onPlanned, onCancel }) {
       ]}
       footer={
         <>
+          {!isOnline && (
+            <Banner
+              tone="warning"
+              icon="cloud-offline"
+
+              message={t('picker.offlineMessage')}
+            />
+          )}
           {isFull && (
             <AppText variant="secondary" align="center" aria-live="polite">
               {t('picker.full', { count: MAX_STOP_COUNT })}
@@ -163,30 +171,20 @@ export function StopPicker({ initialProperties, onPlanned, onCancel }) {
           message: t(`picker.empty.${filter}.message`),
         }}
         header={
-          <>
-            {!isOnline && (
-              <Banner
-                tone="warning"
-                icon="cloud-offline"
-                title={t('common:onlineOnly.title')}
-                message={t('picker.offlineMessage')}
-              />
-            )}
-            <View style={styles.instructions}>
-              <AppText variant="secondary" style={styles.instructionText}>
-                {t('picker.instructions', { count: MAX_STOP_COUNT })}
-              </AppText>
-              <Button
-                isCompact
-                variant="text"
-                label={t(canAddAll ? 'picker.selectAll' : 'picker.selectNone')}
-                disabled={!canAddAll && selection.length === 0}
-                onPress={() =>
-                  setSelection(canAddAll ? [...selection, ...addable] : [])
-                }
-              />
-            </View>
-          </>
+          <View style={styles.instructions}>
+            <AppText variant="secondary" style={styles.instructionText}>
+              {t('picker.instructions', { count: MAX_STOP_COUNT })}
+            </AppText>
+            <Button
+              isCompact
+              variant="text"
+              label={t(canAddAll ? 'picker.selectAll' : 'picker.selectNone')}
+              disabled={!canAddAll && selection.length === 0}
+              onPress={() =>
+                setSelection(canAddAll ? [...selection, ...addable] : [])
+              }
+            />
+          </View>
         }
         renderItem={property => (
           <StopOption

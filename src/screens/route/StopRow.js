@@ -58,7 +58,7 @@ export function StopRow({ stop, number, isNext, onPress, onToggleDone }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
   details: { flex: 1 },
   number: {
     alignItems: 'center',

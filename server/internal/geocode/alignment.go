@@ -169,6 +169,7 @@ func (p *phrase) align(name *name) (alignment, bool) {
 					partial.cost += cost - sumCosts(name.omissionCosts[target.start:target.end])
 					if partial.matchedWords != 0 && partial.extraWords&(1<<(typed.start-1)) != 0 {
 						partial.cost += costGap
+						partial.isApproximate = partial.isApproximate || !isParticle(p.words[typed.start-1].text)
 					}
 					partial.matchedWords |= target.getWords()
 					partial.isApproximate = partial.isApproximate || cost > costSpacing

@@ -159,7 +159,7 @@ func TestLocateAcceptsEveryExactSpelling(t *testing.T) {
 }
 
 func TestLocateRefusesAnApproximateOrAmbiguousAddress(t *testing.T) {
-	queries := []string{"99 Acacia Avenue", "Acacia Avenue", "18 Acacia", "18 Acacia Close", "18 a Acacia Avenue", "Hauptstraße 7, Schaan", ""}
+	queries := []string{"99 Acacia Avenue", "Acacia Avenue", "18 Acacia", "18 Acacia Close", "4 rue Paris Victor Hugo", "18 a Acacia Avenue", "Hauptstraße 7, Schaan", ""}
 	for query := range approximateQueries {
 		queries = append(queries, query)
 	}

@@ -79,7 +79,8 @@ func TestStreetWithoutAddressesIsPlacedOnItsRoad(t *testing.T) {
 	actual := CollectStreets(town.ReadExtract())
 
 	require.Len(t, actual, 1)
-	assert.Equal(t, town.GetPoint('b'), orb.Point{actual[0].Lon, actual[0].Lat})
+	expected := town.GetPoint('b')
+	assert.Equal(t, expected, orb.Point{actual[0].Lon, actual[0].Lat})
 }
 
 func TestDistantStreetsOfOneNameAreToldApartByTheNearestPlace(t *testing.T) {

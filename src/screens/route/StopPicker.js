@@ -208,5 +208,5 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.sm,
     paddingLeft: spacing.xs,
   },
-  instructionText: { flex: 1 },
+  instructionText: { flex: 1, paddingVertical: spacing.sm },
 });

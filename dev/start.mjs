@@ -8,7 +8,7 @@ const POLL_INTERVAL_MS = 300;
 
 const serverPort = process.env.PORT ?? '8080';
 const previewPort = process.env.PREVIEW_PORT ?? '8090';
-const serverUrl = `http://127.0.0.1:${serverPort}`;
+const serverUrl = `http://${process.env.HOST ?? '127.0.0.1'}:${serverPort}`;
 const previewUrl = `http://127.0.0.1:${previewPort}`;
 
 async function waitUntilReady(url) {

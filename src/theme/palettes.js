@@ -20,6 +20,7 @@ export const lightColors = {
   dangerFill: '#FBE4E2',
   neutral: '#5B6066',
   neutralFill: '#E9EBF0',
+  chartAmber: '#E8A317',
   paper: '#FFFFFF',
 };
 
@@ -45,5 +46,6 @@ export const darkColors = {
   dangerFill: '#431A17',
   neutral: '#A9B0BA',
   neutralFill: '#262C36',
+  chartAmber: '#F5C768',
   paper: '#FFFFFF',
 };

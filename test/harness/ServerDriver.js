@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { signInAsTestLogin } from '../../dev/signInAsTestLogin';
 import { addDays, getLocalDate } from '../../src/domain/deadline';
+import { issueOnServer } from './documentSteps';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const TIME_ZONE = 'Europe/Paris';
 
 async function sendRequest(url, { method, token, body }) {
@@ -79,6 +81,12 @@ export class ServerDriver {
       assignedOfficerIds: sessions.map(({ profile }) => profile.id),
       ...fields,
     });
+  }
+
+  /** Issues a Warning as `login`, `daysAgo` days in the past, unless `fields` say otherwise. */
+  issueSummons(property, { login = 'sworn', daysAgo = 0, ...fields } = {}) {
+    const issuedAt = new Date(Date.now() - daysAgo * DAY_MS).toISOString();
+    return issueOnServer(this, login, property, { issuedAt, ...fields });
   }
 
   /** Creates a permit that is valid unless `fields` say otherwise. */

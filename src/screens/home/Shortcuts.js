@@ -63,7 +63,7 @@ export function Shortcuts() {
           style={styles.shortcut}
         >
           <Icon name={icon} size={18} color="primary" />
-          <AppText variant="secondaryStrong" color="primary">
+          <AppText variant="pill" color="primary">
             {label}
           </AppText>
         </Touchable>
@@ -79,7 +79,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: spacing.xs,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.card,

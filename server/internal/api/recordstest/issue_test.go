@@ -153,13 +153,13 @@ func TestAuthorComesFromTheTokenAlone(t *testing.T) {
 
 func TestAuditEntryNamesTheOfficerDeviceAndPosition(t *testing.T) {
 	f := newFixture(t)
-	context := openapi.FieldContext{Position: &openapi.Position{Lat: 43.3012, Lon: 5.3745}, Device: &openapi.Device{ID: "phone-7", Model: "Pixel 9"}}
+	expected := openapi.FieldContext{Position: &openapi.Position{Lat: 43.3012, Lon: 5.3745}, Device: &openapi.Device{ID: "phone-7", Model: "Pixel 9"}}
 
-	issued := f.issueWarning(fields{"context": context})
+	issued := f.issueWarning(fields{"context": expected})
 
 	actual := f.listAuditEntries("issued")[0]
 	assert.Equal(t, f.Control.Officer.ID, *actual.OfficerID)
-	assert.Equal(t, context, openapi.FieldContext{Position: actual.Position, Device: actual.Device})
+	assert.Equal(t, expected, openapi.FieldContext{Position: actual.Position, Device: actual.Device})
 	assert.Equal(t, issued.Number, actual.Details["number"])
 }
 

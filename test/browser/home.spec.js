@@ -1,11 +1,10 @@
 import { expect, test } from '../harness';
-import { issueOnServer } from '../harness/documentSteps';
 
 test.use({ seed: 'logins' });
 
 test('search finds a document by its number', async ({ app, server }) => {
   const property = await server.createProperty();
-  const { number } = await issueOnServer(server, 'sworn', property);
+  const { number } = await server.issueSummons(property);
   await app.signIn('sworn');
 
   await app.search(number);
@@ -28,6 +27,19 @@ test('Nearby sorts by distance once location is allowed', async ({
   await app.setDevice({ locationPermission: 'granted' });
 
   await expect(rows).toContainText(['B Near Street', 'A Far Street']);
+});
+
+test('Home invites the location permission, then shows distances', async ({
+  app,
+  server,
+}) => {
+  await server.createProperty({ assignedTo: ['control'] });
+  await app.setDevice({ locationPermission: 'notAsked' });
+  await app.signIn('control');
+
+  await app.pressRow('Allow location');
+
+  await expect(app.getButton(/^1 Test Street/)).toContainText('60 m');
 });
 
 test('properties at one point are listed from their cluster', async ({

@@ -1,16 +1,19 @@
-import { expect, getDateFromToday, test } from '../harness';
-import { issueOnServer } from '../harness/documentSteps';
+import { expect, test } from '../harness';
 
 test('Home with the demo town', async ({ app, capture, server }) => {
   const overdueProperty = await server.findProperty('AB-0412');
-  const { number } = await issueOnServer(server, 'sworn', overdueProperty, {
-    issuedAt: `${getDateFromToday(-17)}T10:00:00Z`,
+  const { number } = await server.issueSummons(overdueProperty, {
+    daysAgo: 17,
   });
-  await issueOnServer(server, 'sworn', await server.findProperty('AB-0390'), {
+  await server.issueSummons(await server.findProperty('AB-0390'), {
     type: 'stoppage',
   });
   await app.signIn('sworn');
   await capture('home/assigned');
+
+  await app.pressRow(app.t('home:filters.followUps'));
+  await capture('home/follow-ups');
+  await app.pressRow(app.t('home:filters.assigned'));
 
   await app.search('acacia');
   await capture('home/search');

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, getDateFromToday, test } from '../harness';
-import { issueOnServer } from '../harness/documentSteps';
+import { expect, test } from '../harness';
 
 test('Property detail', async ({ app, capture, server }) => {
   const stoppedProperty = await server.createProperty({
@@ -10,9 +9,9 @@ test('Property detail', async ({ app, capture, server }) => {
     lat: undefined,
     lon: undefined,
   });
-  await issueOnServer(server, 'sworn', stoppedProperty, { type: 'stoppage' });
-  await issueOnServer(server, 'sworn', await server.findProperty('AB-0412'), {
-    issuedAt: `${getDateFromToday(-17)}T10:00:00Z`,
+  await server.issueSummons(stoppedProperty, { type: 'stoppage' });
+  await server.issueSummons(await server.findProperty('AB-0412'), {
+    daysAgo: 17,
   });
   await app.signIn('sworn');
 

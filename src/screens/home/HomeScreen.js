@@ -6,6 +6,7 @@ import { Button } from '../../components';
 import { usePermission } from '../../hooks/usePermission';
 import { useRegisterPresenceQuery } from '../../store/homeQueries';
 import { FLOATING_SHADOW, makeStyles, radius, spacing } from '../../theme';
+import { FollowUpList } from '../followUp/FollowUpList';
 import { FilterChips } from './FilterChips';
 import { HomeHeader } from './HomeHeader';
 import { PropertyList } from './PropertyList';
@@ -30,6 +31,7 @@ export function HomeScreen({ navigation }) {
   const [chosenFilter, setChosenFilter] = useState(null);
   const [chosenView, setChosenView] = useState('list');
   const filter = chosenFilter ?? defaultFilter;
+  const bottomInset = canSupervise ? FLOATING_BUTTON_INSET : 0;
   const isSearching = searchText.trim() !== '';
   // Search results and follow-ups are always a list.
   const view = isSearching || filter === 'followUps' ? 'list' : chosenView;
@@ -71,11 +73,15 @@ export function HomeScreen({ navigation }) {
     return (
       <>
         {chips}
-        <PropertyList
-          key={filter}
-          filter={filter}
-          bottomInset={canSupervise ? FLOATING_BUTTON_INSET : 0}
-        />
+        {filter === 'followUps' ? (
+          <FollowUpList bottomInset={bottomInset} />
+        ) : (
+          <PropertyList
+            key={filter}
+            filter={filter}
+            bottomInset={bottomInset}
+          />
+        )}
         <View style={[styles.floatingCorner, { bottom: bottom + spacing.lg }]}>
           {addButton}
         </View>

@@ -14,7 +14,9 @@ function LocationNotice({ filter }) {
   const { t } = useTranslation('home');
   const { permission, position } = usePosition();
   const enableLocation = useEnableLocation();
-  if (position || !permission || filter !== 'nearby') {
+  const isNearby = filter === 'nearby';
+  // Assigned works without a position, so it only invites a permission that can still be asked for.
+  if (position || !permission || (!isNearby && permission !== 'denied')) {
     return null;
   }
   return permission === 'granted' ? (
@@ -27,7 +29,7 @@ function LocationNotice({ filter }) {
     <Banner
       icon="location"
       title={t('location.enableTitle')}
-      message={t('location.latestShown')}
+      message={t(isNearby ? 'location.latestShown' : 'location.purpose')}
       onPress={enableLocation}
     />
   );

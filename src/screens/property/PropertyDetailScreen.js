@@ -6,6 +6,7 @@ import {
   WORK_STOPPED_APPEARANCE,
 } from '../../components';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { CaseHistoryCard } from '../caseHistory/CaseHistoryCard';
 import { PropertyPhotoStrip } from '../photo/PropertyPhotoStrip';
 import { useAddPropertyPhoto } from '../photo/useAddPropertyPhoto';
 import { PermitBanner } from './PermitBanner';
@@ -39,6 +40,7 @@ function PropertyDetail({ property }) {
               onAddPhoto={photoCapture.addPhoto}
             />
             <PropertyPhotoStrip propertyId={property.id} />
+            <CaseHistoryCard propertyId={property.id} />
           </>
         )}
       </ScrollContent>

@@ -149,15 +149,24 @@ func (writer *xlsxWriter) WriteRow(cells []any) error {
 	}
 	styled := make([]any, len(cells))
 	for index, cell := range cells {
-		styled[index] = cell
-		if _, isDate := cell.(time.Time); isDate {
-			styled[index] = excelize.Cell{StyleID: writer.dateStyle, Value: cell}
-		} else if number, isNumber := cell.(float64); isNumber && hasThreeDecimals(number) {
-			styled[index] = excelize.Cell{StyleID: writer.fourDecimalStyle, Value: cell}
-		}
+		styled[index] = writer.convertCell(cell)
 	}
 	writer.rowNumber++
 	return writer.stream.SetRow("A"+strconv.Itoa(writer.rowNumber), styled)
+}
+
+func (writer *xlsxWriter) convertCell(cell any) any {
+	switch value := cell.(type) {
+	case string:
+		return CleanText(value) // XML cannot hold control characters.
+	case time.Time:
+		return excelize.Cell{StyleID: writer.dateStyle, Value: value}
+	case float64:
+		if hasThreeDecimals(value) {
+			return excelize.Cell{StyleID: writer.fourDecimalStyle, Value: value}
+		}
+	}
+	return cell
 }
 
 func (writer *xlsxWriter) Finish() error {

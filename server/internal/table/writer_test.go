@@ -60,7 +60,7 @@ func TestXLSXWriterStoresTextAsAString(t *testing.T) {
 }
 
 func FuzzWrittenTextReadsBack(f *testing.F) {
-	for _, seed := range append([]string{`"a", b`, "a;=b", "a;'=b", "''", "1E+5", "É œ € ’", "_x0041_"}, formulaTexts...) {
+	for _, seed := range append([]string{`"a", b`, "a;=b", "a;'=b", "''", "1E+5", "É œ € ’", "_x0041_", "\x1B"}, formulaTexts...) {
 		f.Add(seed)
 	}
 	f.Fuzz(func(t *testing.T, text string) {

@@ -67,9 +67,10 @@ const UNINDEX_SEARCH_TEXT = `
   VALUES ('delete', old.row_id, old.search_text);`;
 
 const SEARCH_INDEX = [
+  // A prefix with no index of its own reads every match, which grows with the register.
   `CREATE VIRTUAL TABLE property_search USING fts5 (
     search_text, content = property, content_rowid = row_id,
-    tokenize = ascii, prefix = '1 2 3', detail = none, columnsize = 0
+    tokenize = ascii, prefix = '1 2 3 4 5 6 7 8 9', detail = none, columnsize = 0
   )`,
   `CREATE TRIGGER property_search_insert AFTER INSERT ON property BEGIN ${INDEX_SEARCH_TEXT} END`,
   `CREATE TRIGGER property_search_delete AFTER DELETE ON property BEGIN ${UNINDEX_SEARCH_TEXT} END`,

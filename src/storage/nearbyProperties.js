@@ -1,25 +1,29 @@
 import { getDistance } from 'geolib';
-import {
-  FINEST_LEVEL,
-  getCellRange,
-  getCellSize,
-  locateCell,
-} from '../domain/mapGrid';
+import { FINEST_LEVEL, getCellRange, getCellSize } from '../domain/mapGrid';
 import { STORED_LEVELS } from './migrations';
 import { selectJson, selectRows } from './select';
 
-/** Returns the least and greatest distance from `origin` to the cell around `point`, in degrees. */
-function measureCell(point, level, origin) {
-  const size = getCellSize(level);
-  const { column, row } = locateCell(point, level);
-  const lonGap = Math.abs((column + 0.5) * size - 180 - origin.lon);
-  const latGap = Math.abs((row + 0.5) * size - 90 - origin.lat);
-  const measure = margin =>
-    Math.hypot(
-      Math.max(lonGap + margin, 0) * origin.lonScale,
-      Math.max(latGap + margin, 0),
-    );
-  return { minDistance: measure(-size / 2), maxDistance: measure(size / 2) };
+// An organisation's properties occupy only a few cells of this level, which are 150 km wide.
+const FIRST_LEVEL = 8;
+const DESCENT_LEVELS = STORED_LEVELS.filter(level => level >= FIRST_LEVEL);
+
+/** Adds the least and greatest distance from `origin` to a cell, in degrees of latitude. */
+function measureCell({ cell, count, lat, lon }, size, origin) {
+  const halfSize = size / 2;
+  const latGap = Math.abs(lat - ((lat + 90) % size) + halfSize - origin.lat);
+  const lonGap = Math.abs(lon - ((lon + 180) % size) + halfSize - origin.lon);
+  return {
+    cell,
+    count,
+    minDistance: Math.hypot(
+      Math.max(latGap - halfSize, 0),
+      Math.max(lonGap - halfSize, 0) * origin.lonScale,
+    ),
+    maxDistance: Math.hypot(
+      latGap + halfSize,
+      (lonGap + halfSize) * origin.lonScale,
+    ),
+  };
 }
 
 /** Keeps the cells that can hold one of the `limit` nearest properties. */
@@ -46,7 +50,7 @@ function serializeRanges(cells, level, finerLevel) {
 async function findCandidateRanges(executor, origin, limit) {
   let cells = [{ cell: 0 }];
   let parentLevel = 0;
-  for (const level of STORED_LEVELS) {
+  for (const level of DESCENT_LEVELS) {
     const rows = await selectRows(
       executor,
       `SELECT cell, property_count AS count,
@@ -55,12 +59,9 @@ async function findCandidateRanges(executor, origin, limit) {
         ON level = ? AND cell BETWEEN value ->> 0 AND value ->> 1 AND property_count > 0`,
       [serializeRanges(cells, parentLevel, level), level],
     );
+    const size = getCellSize(level);
     cells = pruneCells(
-      rows.map(row => ({
-        cell: row.cell,
-        count: row.count,
-        ...measureCell(row, level, origin),
-      })),
+      rows.map(row => measureCell(row, size, origin)),
       limit,
     );
     parentLevel = level;
@@ -87,7 +88,7 @@ export async function listNearbyProperties(executor, { lat, lon }, limit) {
   return properties
     .map(property => ({
       ...property,
-      distanceMeters: getDistance({ lat, lon }, property),
+      distanceMeters: getDistance([lon, lat], [property.lon, property.lat]),
     }))
     .sort((first, second) => first.distanceMeters - second.distanceMeters);
 }

@@ -158,20 +158,25 @@ export async function listPhotoItemIds(executor) {
   return rows.map(row => row.id);
 }
 
+// The document that a photo or an event belongs to.
+const DOCUMENT_ID = `coalesce(outbox.json ->> 'ownerId', outbox.json ->> 'documentId')`;
+
 /** Resolves to the unsent items and those settled since `settledSince`, oldest first. */
 export async function listItems(executor, settledSince) {
   const rows = await selectRows(
     executor,
-    `SELECT outbox.id, outbox.entity, status, created_at, settled_at, problem, dependency_ids,
+    `SELECT outbox.id, outbox.entity, outbox.status, outbox.created_at, outbox.settled_at,
+      outbox.problem, outbox.dependency_ids,
       json_remove(coalesce(record.json, outbox.json), '$.signatureUrl') AS record,
       property.json ->> 'address' AS address,
-      (SELECT coalesce(json ->> 'number', json ->> 'provisionalNumber') FROM known_record
-        WHERE id = coalesce(outbox.json ->> 'ownerId', outbox.json ->> 'documentId')) AS document_number
+      coalesce(document.json ->> 'number', local_document.json ->> 'provisionalNumber') AS document_number
     FROM outbox
     LEFT JOIN record ON record.id = outbox.id
     LEFT JOIN property ON property.id = outbox.property_id
-    WHERE status IN ('pending', 'failed') OR settled_at >= ?
-    ORDER BY sequence`,
+    LEFT JOIN record AS document ON document.id = ${DOCUMENT_ID}
+    LEFT JOIN outbox AS local_document ON local_document.id = ${DOCUMENT_ID}
+    WHERE outbox.status IN ('pending', 'failed') OR outbox.settled_at >= ?
+    ORDER BY outbox.sequence`,
     [settledSince],
   );
   return rows.map(row => ({

@@ -136,9 +136,11 @@ function watchHistoryOf(getPropertyId) {
   return async (argument, { extra, cacheDataLoaded }) => {
     const { data } = await cacheDataLoaded;
     if (data) {
+      // After a failure, as on a full disk, the screen still shows what is cached.
       await extra
         .getWorkspace()
-        .cache.watchHistory(getPropertyId(argument, data));
+        .cache.watchHistory(getPropertyId(argument, data))
+        .catch(() => {});
     }
   };
 }

@@ -37,10 +37,10 @@ export function createCache(
       await fetchDocument(client, id).then(saveDocument, ignoreNotFound);
     },
 
-    /** Keeps the property's history current from now on. A full disk must not prevent reading it. */
+    /** Keeps the property's history current from now on. */
     async watchHistory(propertyId) {
       const [caseId] = await resolveMergedIds(database, [propertyId]);
-      await markHistoryOpened(database, caseId, clock.now()).catch(() => {});
+      await markHistoryOpened(database, caseId, clock.now());
       engine.downloadHistories();
     },
   };

@@ -6,7 +6,7 @@ function runStatement(connection, sql, params, beforeWrite) {
     if (params.length > 0) {
       statement.bind([...params]);
     }
-    if (/^\s*(INSERT|UPDATE|DELETE|CREATE|WITH)/.test(sql)) {
+    if (/\b(INSERT|UPDATE|DELETE|CREATE)\b/.test(sql)) {
       beforeWrite();
     }
     const rows = [];

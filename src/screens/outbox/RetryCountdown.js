@@ -33,7 +33,8 @@ export function RetryCountdown({ entry }) {
         {getProblemMessage(entry.problem)} {t('entry.nextTry', { delay })}
       </AppText>
       <Button
-        variant="outline"
+        variant="text"
+        icon="refresh-outline"
         isCompact
         label={t('common:actions.retry')}
         onPress={retry}

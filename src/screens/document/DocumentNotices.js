@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components';
 import { isPhotoOutstanding } from '../../domain/documentPhotos';
 import { spacing } from '../../theme';
+import { DeliveryReminder } from '../followUp/DeliveryReminder';
 import { REVIEW_OUTCOME_APPEARANCES } from '../review/reviewAppearances';
 import { ReviewSection } from '../review/ReviewSection';
 
@@ -33,6 +34,7 @@ export function DocumentNotices({ document, photos, onShowDetails }) {
           onPress={onShowDetails}
         />
       )}
+      <DeliveryReminder document={document} />
     </View>
   );
 }

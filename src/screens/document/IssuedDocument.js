@@ -7,10 +7,12 @@ import {
   listDocumentPhotos,
   listSignedPaperPhotos,
 } from '../../domain/documentPhotos';
+import { isSummons } from '../../domain/documentTypes';
 import { isInEffect } from '../../domain/followUp';
 import { usePdfUriQuery } from '../../store/fileQueries';
 import { useCaseHistoryQuery } from '../../store/localQueries';
 import { makeStyles, spacing } from '../../theme';
+import { FollowUpTab } from '../followUp/FollowUpTab';
 import { DocumentActions } from './DocumentActions';
 import { DocumentDetails } from './DocumentDetails';
 import { DocumentHeading } from './DocumentHeading';
@@ -19,14 +21,18 @@ import { DocumentNotices } from './DocumentNotices';
 import { DocumentPaper } from './DocumentPaper';
 import { DocumentTabs } from './DocumentTabs';
 
-const TABS = ['paper', 'details'];
 const EMPTY_HISTORY = { events: [], photos: [] };
 
-export function IssuedDocument({ document }) {
+export function IssuedDocument({ document, initialTab = 'paper' }) {
   const { t } = useTranslation('document');
   const styles = useStyles();
   const { id, number, photosComplete } = document;
-  const [tab, setTab] = useState('paper');
+  const hasFollowUp = isSummons(document.type) && isInEffect(document);
+  const tabs = hasFollowUp
+    ? ['paper', 'followUp', 'details']
+    : ['paper', 'details'];
+  const [chosenTab, setTab] = useState(initialTab);
+  const tab = tabs.includes(chosenTab) ? chosenTab : 'paper';
   const pdfQuery = usePdfUriQuery(
     number ? { id, number, photosComplete } : skipToken,
   );
@@ -54,7 +60,7 @@ export function IssuedDocument({ document }) {
           documentId={document.correctedById}
         />
       </View>
-      <DocumentTabs tabs={TABS} selectedTab={tab} onSelect={setTab} />
+      <DocumentTabs tabs={tabs} selectedTab={tab} onSelect={setTab} />
       {tab === 'paper' && (
         <>
           <DocumentNotices
@@ -65,6 +71,7 @@ export function IssuedDocument({ document }) {
           <DocumentPaper document={document} pdfQuery={pdfQuery} />
         </>
       )}
+      {tab === 'followUp' && <FollowUpTab summons={document} />}
       {tab === 'details' && (
         <DocumentDetails
           document={document}

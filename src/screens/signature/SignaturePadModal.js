@@ -1,22 +1,21 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   AppText,
   BottomBar,
   Button,
   ButtonRow,
   FieldError,
-  IconButton,
 } from '../../components';
+import { FullScreenHeader } from '../../components/FullScreenHeader';
 import { FullScreenModal } from '../../components/FullScreenModal';
 import constraints from '../../domain/constraints.gen.json';
 import { findViolation } from '../../domain/validation';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useProblemMessage } from '../../hooks/useProblemMessage';
 import { useServices } from '../../hooks/useServices';
-import { makeStyles, radius, spacing, TOUCH_TARGET_SIZE } from '../../theme';
+import { makeStyles, radius, spacing } from '../../theme';
 
 /**
  * A full-screen signature pad, where no scroll view competes for the strokes. It closes once
@@ -25,7 +24,6 @@ import { makeStyles, radius, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 export function SignaturePadModal({ title, onSign, onClose }) {
   const { t } = useTranslation('signature');
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const { views } = useServices();
   const getProblemMessage = useProblemMessage();
   const { isRunning, runTask } = useExclusiveTask();
@@ -57,25 +55,7 @@ export function SignaturePadModal({ title, onSign, onClose }) {
 
   return (
     <FullScreenModal label={title} onClose={onClose}>
-      <View style={[styles.header, { paddingTop: top }]}>
-        <IconButton
-          icon="close"
-          size={26}
-          color="onHeader"
-          label={t('common:actions.close')}
-          onPress={onClose}
-        />
-        <AppText
-          role="heading"
-          variant="header"
-          color="onHeader"
-          align="center"
-          maxFontSizeMultiplier={1.5}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-      </View>
+      <FullScreenHeader title={title} onClose={onClose} style={styles.header} />
       <View style={styles.body}>
         <AppText color="textSecondary" align="center">
           {t('pad.instruction')}
@@ -111,14 +91,7 @@ export function SignaturePadModal({ title, onSign, onClose }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: spacing.xs,
-    paddingBottom: spacing.xs,
-    backgroundColor: colors.header,
-  },
-  title: { flex: 1, marginRight: TOUCH_TARGET_SIZE },
+  header: { backgroundColor: colors.header },
   body: {
     flex: 1,
     justifyContent: 'center',

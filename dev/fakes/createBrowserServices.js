@@ -22,9 +22,15 @@ import { FakeMap } from './views/FakeMap';
 import { FakePdf } from './views/FakePdf';
 import { FakeSignaturePad } from './views/FakeSignaturePad';
 
+function getDeviceId() {
+  const deviceId = getState().deviceId ?? crypto.randomUUID();
+  updateState({ deviceId });
+  return deviceId;
+}
+
 const device = {
   getInfo: async () => ({
-    id: 'browser-preview',
+    id: getDeviceId(),
     model: 'Browser preview',
     systemName: 'Web',
     systemVersion: '1',

@@ -25,7 +25,7 @@ export const permissions = {
     }),
 };
 
-/** A change of permission counts as a return from the phone's Settings. */
+/** A change of permission counts as a visit to the phone's Settings. */
 export const appState = {
   subscribe: listener =>
     subscribe(
@@ -34,6 +34,9 @@ export const appState = {
         state.locationPermission,
         state.bluetoothPermission,
       ],
-      () => listener(true),
+      () => {
+        listener(false);
+        listener(true);
+      },
     ),
 };

@@ -19,8 +19,7 @@ const IGNORED_CONSOLE_PATTERNS = [
   /^Failed to load resource|^WebSocket connection to/,
 ];
 
-function collectConsoleProblems(page) {
-  const problems = [];
+function collectConsoleProblems(page, problems) {
   page.on('pageerror', error => problems.push(error.stack ?? error.message));
   page.on('console', message => {
     const isProblem = ['warning', 'error'].includes(message.type());
@@ -31,7 +30,6 @@ function collectConsoleProblems(page) {
       problems.push(message.text());
     }
   });
-  return problems;
 }
 
 export const test = base.extend({
@@ -50,23 +48,42 @@ export const test = base.extend({
     }
   },
 
-  /** The app on its Sign-in screen. A console warning or error fails the test. */
-  async app({ context, locale, page, server }, provide) {
+  /**
+   * `openApp()` starts the app on another fake phone, on its Sign-in screen.
+   * A console warning or error on any phone fails the test.
+   */
+  async openApp({ browser, locale, server }, provide) {
     const preview = await startPreviewServer(server.url);
-    const consoleProblems = collectConsoleProblems(page);
-    const session = await context.newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', {
-      insets: SAFE_AREA_INSETS,
+    const consoleProblems = [];
+    const extraPages = [];
+
+    await provide(async existingPage => {
+      const page = existingPage ?? (await browser.newPage());
+      if (!existingPage) {
+        extraPages.push(page);
+      }
+      collectConsoleProblems(page, consoleProblems);
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', {
+        insets: SAFE_AREA_INSETS,
+      });
+      const app = new AppDriver({
+        page,
+        previewUrl: preview.url,
+        language: matchLanguage(locale),
+      });
+      await app.start();
+      return app;
     });
-    const app = new AppDriver({
-      page,
-      previewUrl: preview.url,
-      language: matchLanguage(locale),
-    });
-    await app.start();
-    await provide(app);
+
+    await Promise.all(extraPages.map(page => page.close()));
     preview.stop();
     expect(consoleProblems, 'console warnings and errors').toEqual([]);
+  },
+
+  /** The app in the test's `page`, on its Sign-in screen. */
+  async app({ openApp, page }, provide) {
+    await provide(await openApp(page));
   },
 
   /** `capture('home/list')` saves the screen in each theme and width. */

@@ -27,9 +27,9 @@ function runCommand(command, commandArguments) {
 
 function checkSources(platform, sourceMapPath) {
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const forbiddenSources = sources.filter(source =>
-    FORBIDDEN_SOURCE.test(source),
-  );
+  const forbiddenSources = sources
+    .map(source => path.relative('.', source).replaceAll(path.sep, '/'))
+    .filter(source => FORBIDDEN_SOURCE.test(source));
   if (forbiddenSources.length > 0) {
     throw new Error(
       `The ${platform} bundle contains development code:\n${forbiddenSources.join('\n')}`,
@@ -53,7 +53,6 @@ function buildBundle(platform) {
     '--minify=false',
     `--bundle-output=${scriptPath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    `--sourcemap-sources-root=${process.cwd()}`,
     `--assets-dest=${directory}`,
   ]);
   checkSources(platform, sourceMapPath);

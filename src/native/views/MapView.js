@@ -11,6 +11,7 @@ import {
 import { MapMarker } from './MapMarker';
 
 const MOVE_DURATION_MS = 300;
+const MAX_ZOOM_LEVEL = 20;
 const ROUTE_WIDTH = 5;
 
 export function MapView({
@@ -45,13 +46,15 @@ export function MapView({
             map.animateToRegion(toNativeRegion(region), MOVE_DURATION_MS),
         });
       },
+      /** `padding` is a number, or `{top, right, bottom, left}`. */
       fitToPoints(points, padding) {
-        const edgePadding = {
-          top: padding,
-          right: padding,
-          bottom: padding,
-          left: padding,
-        };
+        const {
+          top = padding,
+          right = padding,
+          bottom = padding,
+          left = padding,
+        } = padding;
+        const edgePadding = { top, right, bottom, left };
         setCameraMove({
           apply: map =>
             map.fitToCoordinates(points.map(toLatLng), { edgePadding }),
@@ -77,6 +80,7 @@ export function MapView({
       // Clusters are computed for an upright rectangle.
       rotateEnabled={false}
       pitchEnabled={false}
+      maxZoomLevel={MAX_ZOOM_LEVEL}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}

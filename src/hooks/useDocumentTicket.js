@@ -15,23 +15,11 @@ function completeDraft(draft, profile, today) {
   return { officer: profile, dueOn, ...draft };
 }
 
-function hasBeenPrinted(document, history) {
-  return (
-    document.state === 'printed' ||
-    history.events.some(
-      event => event.type === 'printed' && event.documentId === document.id,
-    )
-  );
-}
-
 /**
  * Returns `{ticket, isLoading, refetch}`. After loading, `ticket` is still undefined if the phone
  * lacks the settings revision that the document was issued under: no other may take its place.
- *
- * @param {boolean} [options.isDraft]
- * @param {boolean} [options.shouldMarkCopy] Adds the COPY mark if the document has been printed.
  */
-export function useDocumentTicket(document, { isDraft, shouldMarkCopy }) {
+export function useDocumentTicket(document, { isDraft, isCopy }) {
   const { serverUrl } = useServices();
   const profile = useProfile();
   const today = useToday();
@@ -54,7 +42,7 @@ export function useDocumentTicket(document, { isDraft, shouldMarkCopy }) {
       ),
       serverUrl,
       isDraft,
-      isCopy: shouldMarkCopy && hasBeenPrinted(document, history),
+      isCopy,
     });
   }, [
     document,
@@ -63,7 +51,7 @@ export function useDocumentTicket(document, { isDraft, shouldMarkCopy }) {
     profile,
     serverUrl,
     settings,
-    shouldMarkCopy,
+    isCopy,
     today,
   ]);
 

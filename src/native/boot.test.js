@@ -36,7 +36,7 @@ function attachKeychain() {
 /** Presses the sign-in button, and returns the URL that the server would redirect to. */
 async function startSignIn() {
   render(<Root serverUrl={SERVER_URL} />);
-  fireEvent.press(await screen.findByText(SIGN_IN_LABEL, WAIT_OPTIONS));
+  fireEvent.press(await screen.findByText(SIGN_IN_LABEL, {}, WAIT_OPTIONS));
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalled(), WAIT_OPTIONS);
   const state = new URL(Linking.openURL.mock.lastCall[0]).searchParams.get(
     'state',
@@ -55,6 +55,8 @@ function loadRoot() {
   // Node loads its fetch classes on first use, and needs the globals for that.
   new Request(SERVER_URL).clone();
   removeNodeGlobals();
+  // Without this hook the polyfill assumes a remote debugger, and skips its native module.
+  global.nativeCallSyncHook = () => {};
   nativeModules.RNGetRandomValues.getRandomBase64 = byteCount =>
     Buffer.alloc(byteCount, 7).toString('base64');
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
@@ -77,7 +79,7 @@ beforeEach(() => {
 test('index.js starts the app and reaches Sign-in', async () => {
   render(<Root serverUrl={SERVER_URL} />);
   expect(
-    await screen.findByText(SIGN_IN_LABEL, WAIT_OPTIONS),
+    await screen.findByText(SIGN_IN_LABEL, {}, WAIT_OPTIONS),
   ).toBeOnTheScreen();
 });
 

@@ -2,6 +2,11 @@ import '../../test/fakes/nativeModules';
 import { createFakePhone } from '../../test/fakes/phone';
 import { createNativeServices } from './services';
 
+jest.mock('../../dev/preview/public/deviceState.mjs', () => ({
+  getState: () => ({}),
+  subscribe: () => {},
+}));
+
 // Controls that only a fake has, and objects that belong to a library.
 const IGNORED_MEMBERS =
   /^(navigatorOptions|graphics\.skia|printer\.(setFailure|getFailure|getJobs|subscribe))\b/;
@@ -24,7 +29,6 @@ function listMembers(services) {
 function createBrowserServices() {
   Object.assign(global, {
     addEventListener: () => {},
-    localStorage: { getItem: () => null },
     location: new URL('http://localhost/'),
     Worker: class {
       addEventListener() {}

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast, useSheets } from '../../components';
 import { createId } from '../../domain/id';
@@ -8,7 +8,14 @@ import { useDocumentTicket } from '../../hooks/useDocumentTicket';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { printTicket } from '../../printing/printTicket';
+import { useCaseHistoryQuery } from '../../store/localQueries';
 import { usePrinterOperation } from './usePrinterOperation';
+
+/** Only a summons has the state `printed`; other types have just the event. */
+function hasBeenPrinted(document, history) {
+  const isPrintEvent = event => event.type === 'printed' && event.documentId === document.id;
+  return document.state === 'printed' || Boolean(history?.events.some(isPrintEvent));
+}
 
 /**
  * Returns `{printDocument, isPrinting}` for an issued document. A print is recorded only once the
@@ -24,9 +31,11 @@ export function usePrintDocument(document) {
   const actions = useActions();
   const { printer } = usePreferences().preferences;
   const { runOperation, isRunning } = usePrinterOperation();
-  const { ticket, isLoading } = useDocumentTicket(document, {
-    shouldMarkCopy: true,
-  });
+  const { currentData: history } = useCaseHistoryQuery(document.propertyId);
+  // The history shows a print only once it has been recorded and read again.
+  const [lastPrintedId, setLastPrintedId] = useState(null);
+  const isCopy = lastPrintedId === document.id || hasBeenPrinted(document, history);
+  const { ticket, isLoading } = useDocumentTicket(document, { isCopy });
 
   // The final number can arrive while the failure sheet is open; Retry prints it.
   const ticketRef = useRef(ticket);
@@ -76,6 +85,7 @@ export function usePrintDocument(document) {
         onChooseAnother: choosePrinter,
       });
       if (isPrinted) {
+        setLastPrintedId(document.id);
         await recordPrint(createId());
       }
     }

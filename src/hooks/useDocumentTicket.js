@@ -44,16 +44,7 @@ export function useDocumentTicket(document, { isDraft, isCopy }) {
       isDraft,
       isCopy,
     });
-  }, [
-    document,
-    history,
-    isDraft,
-    profile,
-    serverUrl,
-    settings,
-    isCopy,
-    today,
-  ]);
+  }, [document, history, isDraft, profile, serverUrl, settings, isCopy, today]);
 
   return {
     ticket,

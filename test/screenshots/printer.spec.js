@@ -1,5 +1,6 @@
+import { SIGNATURE_URL } from '../fixtures/tickets';
 import { expect, test } from '../harness';
-import { openDocument, issueOnServer } from '../harness/documentSteps';
+import { issueOnServer, openDocument } from '../harness/documentSteps';
 import {
   openIssuedDocument,
   openPrinterScreen,
@@ -39,6 +40,7 @@ test('ticket on screen', async ({ app, capture, server }) => {
   const property = await server.createProperty({ assignedTo: ['sworn'] });
   const report = await issueOnServer(server, 'sworn', property, {
     type: 'report',
+    signatureUrl: SIGNATURE_URL,
   });
   await app.signIn('sworn');
   await app.setDevice({ isAirplaneMode: true });

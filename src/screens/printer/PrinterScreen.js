@@ -6,6 +6,7 @@ import {
   Card,
   IconButton,
   ListRow,
+  RowGroup,
   Screen,
   ScrollContent,
   SegmentedControl,
@@ -129,20 +130,22 @@ export function PrinterScreen({ navigation, route }) {
         )}
         {!returnRouteName && defaultPrinter && (
           <Card>
-            <ListRow
-              icon="print"
-              tone="success"
-              title={defaultPrinter.name}
-              subtitle={t('defaultPrinter')}
-              accessory={
-                <IconButton
-                  icon="close-circle-outline"
-                  color="textSecondary"
-                  label={t('forget')}
-                  onPress={() => savePrinter(undefined)}
-                />
-              }
-            />
+            <RowGroup isFirst>
+              <ListRow
+                icon="print"
+                tone="success"
+                title={defaultPrinter.name}
+                subtitle={t('defaultPrinter')}
+                accessory={
+                  <IconButton
+                    icon="close-circle-outline"
+                    color="textSecondary"
+                    label={t('forget')}
+                    onPress={() => savePrinter(undefined)}
+                  />
+                }
+              />
+            </RowGroup>
           </Card>
         )}
         <Card title={t('paperWidth')}>

@@ -13,8 +13,11 @@ import { usePrinterOperation } from './usePrinterOperation';
 
 /** Only a summons has the state `printed`; other types have just the event. */
 function hasBeenPrinted(document, history) {
-  const isPrintEvent = event => event.type === 'printed' && event.documentId === document.id;
-  return document.state === 'printed' || Boolean(history?.events.some(isPrintEvent));
+  const isPrintEvent = event =>
+    event.type === 'printed' && event.documentId === document.id;
+  return (
+    document.state === 'printed' || Boolean(history?.events.some(isPrintEvent))
+  );
 }
 
 /**
@@ -34,7 +37,8 @@ export function usePrintDocument(document) {
   const { currentData: history } = useCaseHistoryQuery(document.propertyId);
   // The history shows a print only once it has been recorded and read again.
   const [lastPrintedId, setLastPrintedId] = useState(null);
-  const isCopy = lastPrintedId === document.id || hasBeenPrinted(document, history);
+  const isCopy =
+    lastPrintedId === document.id || hasBeenPrinted(document, history);
   const { ticket, isLoading } = useDocumentTicket(document, { isCopy });
 
   // The final number can arrive while the failure sheet is open; Retry prints it.

@@ -6,7 +6,6 @@ import { createPrivateDirectory, resolvePath } from './files';
 const PRAGMAS = [
   'PRAGMA journal_mode = WAL',
   'PRAGMA synchronous = FULL',
-  'PRAGMA foreign_keys = ON',
 ];
 
 async function openDatabase({ name, encryptionKey }) {

@@ -89,6 +89,8 @@ export function MapView({
         onRegionChange?.(fromNativeRegion(region))
       }
       onPress={handlePress}
+      // Google Maps reports a press on a shop or landmark only here.
+      onPoiClick={handlePress}
       style={style}
     >
       {polyline && (

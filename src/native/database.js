@@ -3,10 +3,7 @@ import { createSerialQueue } from '../sync/concurrency';
 import { createPrivateDirectory, resolvePath } from './files';
 
 // FULL syncs the log at each commit, so that an issued document survives a loss of power.
-const PRAGMAS = [
-  'PRAGMA journal_mode = WAL',
-  'PRAGMA synchronous = FULL',
-];
+const PRAGMAS = ['PRAGMA journal_mode = WAL', 'PRAGMA synchronous = FULL'];
 
 async function openDatabase({ name, encryptionKey }) {
   const location = resolvePath('databases');

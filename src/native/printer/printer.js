@@ -13,6 +13,7 @@ const IDLE_TIMEOUT_MS = 10000;
 /** A write can resolve while its bytes are in the phone's buffer, which closing the link discards. */
 const DRAIN_BASE_MS = 500;
 const DRAIN_BYTES_PER_MS = 8;
+const MAX_DRAIN_MS = 10000;
 
 function sleep(durationMs) {
   return new Promise(resolve => setTimeout(resolve, durationMs));
@@ -78,7 +79,8 @@ async function writeBytes(bytes, { channelIndex, maxWriteLength }) {
       WRITE_TIMEOUT_MS,
     );
   }
-  await sleep(DRAIN_BASE_MS + bytes.length / DRAIN_BYTES_PER_MS);
+  const drainMs = DRAIN_BASE_MS + bytes.length / DRAIN_BYTES_PER_MS;
+  await sleep(Math.min(drainMs, MAX_DRAIN_MS));
   if (!(await BluetoothPrinter.isConnected())) {
     throw new PrinterError(
       'write_failed',

@@ -30,10 +30,11 @@ function createBrowserServices() {
   Object.assign(global, {
     addEventListener: () => {},
     location: new URL('http://localhost/'),
+    history: { replaceState: () => {} },
     Worker: class {
       addEventListener() {}
     },
-    CanvasKitInit: require('canvaskit-wasm/full'),
+    CanvasKitInit: () => require('canvaskit-wasm/full')(),
     fetch: async () => Response.json({ serverUrl: 'http://localhost' }),
   });
   return require('../../dev/fakes/createBrowserServices').createBrowserServices();

@@ -1,4 +1,5 @@
 import { toByteArray } from 'base64-js';
+import { decodeImage, resizeImage } from '../imaging/skiaImage';
 import { createBitmap, setDot } from './bitmap';
 import { CELL_HEIGHT, CELL_WIDTH } from './paper';
 
@@ -7,8 +8,6 @@ const COLOR_TYPE_RGBA_8888 = 4;
 const ALPHA_TYPE_PREMULTIPLIED = 2;
 const TEXT_DIRECTION = { rightToLeft: 0, leftToRight: 1 };
 const TEXT_ALIGN_LEFT = 0;
-const FILTER_MODE_LINEAR = 1;
-const MIPMAP_MODE_LINEAR = 2;
 
 const TYPEFACE_NAMES = ['mono', 'monoBold', 'sans', 'sansBold'];
 /** DejaVu Sans Mono advances by 0.602 em, so that its characters fill the printer's cells. */
@@ -21,7 +20,18 @@ const BLACK_THRESHOLD = 160;
 const GREEN_CHANNEL_OFFSET = 1;
 const CONTROL_CHARACTER = /\p{Cc}/u;
 
-function convertToBitmap(pixels, width, height) {
+/** Disposes of `image`. */
+function convertToBitmap(image) {
+  const width = image.width();
+  const height = image.height();
+  const pixels = image.readPixels(0, 0, {
+    width,
+    height,
+    colorType: COLOR_TYPE_RGBA_8888,
+    alphaType: ALPHA_TYPE_PREMULTIPLIED,
+  });
+  image.dispose();
+
   const bitmap = createBitmap(width, height);
   let offset = GREEN_CHANNEL_OFFSET;
   for (let y = 0; y < height; y++) {
@@ -43,23 +53,6 @@ export async function createRasterizer({ skia, loadTypeface }) {
   typefaces.forEach((typeface, index) =>
     fontProvider.registerFont(typeface, TYPEFACE_NAMES[index]),
   );
-
-  function drawBitmap(width, height, background, draw) {
-    const surface = skia.Surface.Make(width, height);
-    const canvas = surface.getCanvas();
-    canvas.clear(skia.Color(background));
-    draw(canvas);
-    const snapshot = surface.makeImageSnapshot();
-    const pixels = snapshot.readPixels(0, 0, {
-      width,
-      height,
-      colorType: COLOR_TYPE_RGBA_8888,
-      alphaType: ALPHA_TYPE_PREMULTIPLIED,
-    });
-    snapshot.dispose();
-    surface.dispose();
-    return convertToBitmap(pixels, width, height);
-  }
 
   function buildParagraph(line) {
     // Joined scripts are hard to read at a fixed pitch.
@@ -110,12 +103,12 @@ export async function createRasterizer({ skia, loadTypeface }) {
         Math.ceil(paragraph.getHeight()),
         CELL_HEIGHT * line.scale,
       );
-      const bitmap = drawBitmap(
-        width,
-        height + LINE_GAP,
-        line.isInverted ? 'black' : 'white',
-        canvas => paragraph.paint(canvas, 0, 0),
-      );
+      const surface = skia.Surface.Make(width, height + LINE_GAP);
+      const canvas = surface.getCanvas();
+      canvas.clear(skia.Color(line.isInverted ? 'black' : 'white'));
+      paragraph.paint(canvas, 0, 0);
+      const bitmap = convertToBitmap(surface.makeImageSnapshot());
+      surface.dispose();
       paragraph.dispose();
       return bitmap;
     },
@@ -123,27 +116,13 @@ export async function createRasterizer({ skia, loadTypeface }) {
     /** @throws If `dataUrl` holds no image that Skia can decode. */
     rasterizeImage(dataUrl, maxWidth, maxHeight) {
       const bytes = toByteArray(dataUrl.slice(dataUrl.indexOf(',') + 1));
-      const data = skia.Data.fromBytes(bytes);
-      const image = skia.Image.MakeImageFromEncoded(data);
-      if (!image) {
-        throw new Error(`dataUrl of ${bytes.length} bytes is not an image`);
-      }
+      const image = decodeImage(skia, bytes);
       const scale = Math.min(
         maxWidth / image.width(),
         maxHeight / image.height(),
-        1,
       );
-      const width = Math.max(Math.round(image.width() * scale), 1);
-      const height = Math.max(Math.round(image.height() * scale), 1);
-      const bitmap = drawBitmap(width, height, 'white', canvas =>
-        canvas.drawImageRectOptions(
-          image,
-          skia.XYWHRect(0, 0, image.width(), image.height()),
-          skia.XYWHRect(0, 0, width, height),
-          FILTER_MODE_LINEAR,
-          MIPMAP_MODE_LINEAR,
-        ),
-      );
+      const longEdge = Math.max(image.width(), image.height()) * scale;
+      const bitmap = convertToBitmap(resizeImage(skia, image, longEdge));
       image.dispose();
       return bitmap;
     },

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { nativeModules } from '../../../test/fakes/nativeModules';
 import { createPrinter } from './printer';
 
@@ -54,6 +55,8 @@ beforeEach(() => {
   BluetoothPrinter.listPaired.mockResolvedValue([]);
   BluetoothPrinter.scan.mockResolvedValue([]);
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 test.each([20, 182, 237])(
   'the bytes arrive whole and in order at %d bytes a write',
@@ -157,6 +160,18 @@ test('a permission revoked after one print fails the next', async () => {
   expect(await printTicket(printer)).toMatchObject({
     code: 'permission_denied',
   });
+});
+
+test('Android 11 without the location permission still lists paired printers', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(30);
+  RNPermissions.request.mockResolvedValue('denied');
+  BluetoothPrinter.listPaired.mockResolvedValue([
+    { transport: 'classic', id: 'AA', name: 'MTP-58' },
+  ]);
+
+  expect(await createPrinter().list()).toMatchObject([{ name: 'MTP-58' }]);
+  expect(BluetoothPrinter.scan).not.toHaveBeenCalled();
 });
 
 test('iOS finds a BLE printer when it lists no classic one', async () => {

@@ -103,7 +103,8 @@ export function PrinterScreen({ navigation, route }) {
         },
       ]}
       footer={
-        defaultPrinter && (
+        defaultPrinter &&
+        !list.error && (
           <Button
             icon="print-outline"
             label={t('printTestPage')}

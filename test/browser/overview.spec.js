@@ -1,4 +1,5 @@
-import { expect, test } from '../harness';
+import { createSnapshot } from '../../src/domain/snapshot';
+import { expect, getDateFromToday, test } from '../harness';
 import { chooseInSheet, openOverview } from '../harness/importSteps';
 
 test.use({ seed: 'logins' });
@@ -10,7 +11,10 @@ test.beforeEach(async ({ app, server }) => {
     zone: 'UB',
   });
   await server.issueSummons(quay, { daysAgo: 20, login: 'control' });
-  await server.issueSummons(mill, { type: 'notice' });
+  await server.issueSummons(mill, {
+    type: 'notice',
+    snapshot: createSnapshot(mill, { revision: 1 }, getDateFromToday(0)),
+  });
   await app.signIn('supervisor');
   await openOverview(app);
 });

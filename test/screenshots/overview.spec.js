@@ -41,11 +41,11 @@ test('the audit log and its filters', async ({ app, capture, page }) => {
   await openOverview(app);
   await app.pressRow(app.t('overview:manage.auditLog.title'));
   await app.pressRow(app.t('audit:filters.allProperties'));
-  await app.search('18 Acacia');
-  await expect(app.getSheet().getByText('18 Acacia Avenue')).toBeVisible();
+  await app.search('17 Library');
+  await expect(app.getSheet().getByText('17 Library Street')).toBeVisible();
   await capture('audit/property-filter');
 
-  await chooseInSheet(app, '18 Acacia Avenue');
+  await chooseInSheet(app, '17 Library Street');
   await waitForText(app, 'audit:actions.document.issued');
   await capture('audit/list');
 

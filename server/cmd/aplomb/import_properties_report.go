@@ -65,10 +65,10 @@ func printQuestions(output io.Writer, result importer.Result) {
 	fmt.Fprintln(output, "Nothing was saved. Add these answers to --mapping:")
 	for _, question := range result.Report.Questions {
 		location := fmt.Sprintf("row %d, column %q: %q", question.Row, question.Column, question.Value)
-		switch {
-		case question.Code == openapi.ImportQuestionCodeValidityMonths:
+		switch question.Code {
+		case openapi.ImportQuestionCodeValidityMonths:
 			fmt.Fprintf(output, "- %d permits have no expiry date. Give the period for which they are valid, such as \"validityMonths\": 36\n", question.RowCount)
-		case question.Code == openapi.ImportQuestionCodeStatuses:
+		case openapi.ImportQuestionCodeStatuses:
 			if question.Value == "" {
 				location = "no status"
 			}

@@ -11,7 +11,7 @@ import (
 )
 
 func (a *App) newRegisterHandler(context.Context) (*api.RegisterHandler, error) {
-	registerImporter := importer.Importer{DB: a.DB, Locate: a.Handler.GeoHandler.Geocoding.Locate, Now: a.Now}
+	registerImporter := importer.Importer{DB: a.DB, Locate: a.Handler.Geocoding.Locate, Now: a.Now}
 	return &api.RegisterHandler{
 		Imports:  importer.NewService(registerImporter, a.Store, a.Jobs),
 		Exports:  export.Service{DB: a.DB, Now: a.Now},

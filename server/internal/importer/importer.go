@@ -5,6 +5,7 @@ package importer
 import (
 	"context"
 	"errors"
+	"log/slog"
 	"slices"
 	"time"
 
@@ -19,6 +20,8 @@ const (
 	locateBatchSize = 1000
 	// An import plans again when a record that it changes was edited meanwhile.
 	maxAttemptCount = 3
+	// Phones download at once, so a larger import does not wait for autovacuum's statistics.
+	analyzeThreshold = 10_000
 	// The share of the whole import that is complete when each phase starts.
 	locatingStartPercent = 15
 	savingStartPercent   = 40
@@ -114,7 +117,8 @@ func (importer Importer) applyOnce(ctx context.Context, request Request) (Result
 
 	result := newResult(plan)
 	changes := plan.listChanges()
-	return result, importer.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	db := importer.DB.WithContext(ctx)
+	err = db.Transaction(func(tx *gorm.DB) error {
 		if len(changes.propertyIDs) > 0 {
 			if err := audit.LockChains(tx, audit.OrganisationChainID); err != nil {
 				return err
@@ -133,6 +137,13 @@ func (importer Importer) applyOnce(ctx context.Context, request Request) (Result
 		}
 		return request.BeforeCommit(tx, result.Report)
 	})
+	if err == nil && len(changes.propertyIDs) >= analyzeThreshold {
+		// The import has succeeded whether or not this does.
+		if err := db.Exec("ANALYZE properties, permits, changes").Error; err != nil {
+			slog.WarnContext(ctx, "ANALYZE after the import failed", "error", err)
+		}
+	}
+	return result, err
 }
 
 func (importer Importer) planImport(ctx context.Context, data []byte, mapping openapi.ImportMapping) (*plan, error) {

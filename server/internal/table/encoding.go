@@ -40,7 +40,7 @@ func (err *EncodingError) Error() string {
 }
 
 func decodeText(data []byte, encodingName string) (string, error) {
-	var decoder transform.Transformer = encoding.UTF8Validator
+	decoder := encoding.UTF8Validator
 	if encodingName != "" && !strings.EqualFold(encodingName, "utf-8") {
 		named, err := ianaindex.IANA.Encoding(encodingName)
 		if err != nil || named == nil {

@@ -69,6 +69,14 @@ func TestOverviewFiltersByZoneAndOfficer(t *testing.T) {
 	assert.Equal(t, 1, f.getOverview("zone=N&officerId="+f.Control.Officer.ID.String()).OpenCount)
 }
 
+func TestEmptyZoneSelectsDocumentsWithoutOne(t *testing.T) {
+	f := newFixture(t)
+	f.issueSummons(f.Control, nil)
+	f.issueSummons(f.Control, fields{"snapshot": newSnapshot("")})
+
+	assert.Equal(t, []openapi.OverviewCount{{Count: 1}}, f.getOverview("zone=").ByZone)
+}
+
 func TestSummonsIsOverdueFromTheDayAfterItsDeadline(t *testing.T) {
 	f := newFixture(t)
 	f.issueSummons(f.Control, fields{"deadlineDays": 15})

@@ -27,6 +27,12 @@ const TRAITS_BY_TYPE = {
   },
 };
 
+const CASE_FORM_ROUTES = {
+  visit: 'VisitForm',
+  deliveryAttempt: 'DeliveryAttemptForm',
+  site: 'SiteForm',
+};
+
 export function isSummons(type) {
   return SUMMONS_TYPES.includes(type);
 }
@@ -39,8 +45,9 @@ export function getPhotoOwnerType(type) {
   return TRAITS_BY_TYPE[type].photoOwnerType;
 }
 
+/** `type` is a draft's: a document type, or one of the case records that are kept as drafts. */
 export function getFormRoute(type) {
-  return TRAITS_BY_TYPE[type].formRoute;
+  return CASE_FORM_ROUTES[type] ?? TRAITS_BY_TYPE[type].formRoute;
 }
 
 export function getDisplayNumber(document) {

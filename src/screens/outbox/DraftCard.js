@@ -14,6 +14,7 @@ import { useWorkspace } from '../../hooks/useWorkspace';
 import { joinDetails } from '../../i18n/joinDetails';
 import { usePropertyQuery } from '../../store/localQueries';
 import { spacing } from '../../theme';
+import { CASE_DRAFT_ICONS } from '../caseHistory/caseAppearances';
 import { joinLines } from './joinLines';
 import { useFailureSheet } from './useFailureSheet';
 import { useOpenDraft } from './useOpenDraft';
@@ -26,8 +27,14 @@ export function DraftCard({ draft }) {
   const sheets = useSheets();
   const reportFailure = useFailureSheet();
   const openDraft = useOpenDraft();
-  const { currentData: property } = usePropertyQuery(draft.propertyId);
-  const typeName = t(`common:documentTypes.${draft.type}`);
+  // The draft of a site has no property yet.
+  const { currentData: property } = usePropertyQuery(draft.propertyId, {
+    skip: draft.type === 'site',
+  });
+  const typeName = t([
+    `common:documentTypes.${draft.type}`,
+    `case:draftTypes.${draft.type}`,
+  ]);
 
   async function confirmDeletion() {
     const isConfirmed = await sheets.confirm({
@@ -54,9 +61,12 @@ export function DraftCard({ draft }) {
   return (
     <Card style={styles.card}>
       <ListRow
-        icon={DOCUMENT_TYPE_ICONS[draft.type]}
+        icon={DOCUMENT_TYPE_ICONS[draft.type] ?? CASE_DRAFT_ICONS[draft.type]}
         title={typeName}
-        subtitle={joinLines(property?.address, joinDetails(...details))}
+        subtitle={joinLines(
+          property?.address ?? draft.values.address,
+          joinDetails(...details),
+        )}
         hasChevron={false}
         onPress={() => openDraft(draft)}
         style={styles.row}

@@ -1,17 +1,14 @@
 import { DOCUMENT_TYPE_ICONS } from '../../components';
 import { getDisplayNumber } from '../../domain/documentTypes';
+import {
+  CASE_DRAFT_ICONS,
+  CASE_EVENT_ICONS,
+} from '../caseHistory/caseAppearances';
 
 const EVENT_ICONS = {
   printed: 'print-outline',
   pdfShared: 'share-outline',
-  deliveryAttempt: 'mail-outline',
-  visit: 'walk-outline',
-  complied: 'checkmark-done-outline',
-  referred: 'briefcase-outline',
-  extended: 'calendar-outline',
-  withdrawn: 'remove-circle-outline',
-  photoLost: 'image-outline',
-  signatureReturned: 'arrow-undo-outline',
+  ...CASE_EVENT_ICONS,
 };
 
 function describeDocument({ item: { record, address } }, t) {
@@ -59,7 +56,7 @@ const DESCRIBERS = {
     details: [item.address],
   }),
   property: ({ item }, t) => ({
-    icon: 'location-outline',
+    icon: CASE_DRAFT_ICONS.site,
     title: t('entry.site'),
     details: [item.address],
   }),

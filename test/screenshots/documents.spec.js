@@ -125,3 +125,21 @@ test('refused document', async ({ app, capture, server }) => {
   await expect(app.getText(t('document:refusal.failed'))).toBeVisible();
   await capture('document/refused');
 });
+
+test('lifting order', async ({ app, capture, page, server }) => {
+  const { t } = app;
+  const stoppage = await issueOnServer(server, 'sworn', property, {
+    type: 'stoppage',
+  });
+  await app.signIn('sworn');
+  await openDocument(app, stoppage);
+  await openTab(app, 'followUp');
+  await capture('document/follow-up');
+  await app.press(t('case:followUp.lift'));
+  await app.fill(t('summons:lifting.reason'), 'A permit has been granted.');
+  await capture('summons/lifting-form');
+  await finalizeForm(app);
+  await expect(app.getText(/^LFT-/).first()).toBeVisible();
+  await waitForPdf(page);
+  await capture('document/lifting');
+});

@@ -83,7 +83,11 @@ func TestSignedRequestNamesBothOfficers(t *testing.T) {
 }
 
 func TestEqualInputsGiveEqualBytes(t *testing.T) {
-	assert.Equal(t, renderDocument(t, newNoticeInput()), renderDocument(t, newNoticeInput()))
+	expected := renderDocument(t, newNoticeInput())
+
+	actual := renderDocument(t, newNoticeInput())
+
+	assert.Equal(t, expected, actual)
 }
 
 func TestEveryFontIsEmbedded(t *testing.T) {

@@ -1,0 +1,90 @@
+import { expect, test } from '../harness';
+import {
+  openFollowUp,
+  reportSite,
+  startDeliveryAttempt,
+} from '../harness/caseSteps';
+import {
+  issueOnServer,
+  openForm,
+  signForm,
+  takePhoto,
+} from '../harness/documentSteps';
+import { openAttentionList } from '../harness/supervisorSteps';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+test('follow-up and service', async ({ app, capture, server }) => {
+  const property = await server.findProperty('18 Acacia Avenue');
+  const warning = await issueOnServer(server, 'sworn', property, {
+    issuedAt: new Date(Date.now() - 17 * DAY_MS).toISOString(),
+  });
+  await app.signIn('sworn');
+  await app.pressRow(app.t('home:filters.followUps'));
+  await capture('case/follow-ups');
+  await app.pressRow(warning.number);
+  await capture('case/follow-up-overdue');
+  await startDeliveryAttempt(app, 'handedOver');
+  await app.press(app.t('case:delivery.record'));
+  await capture('case/service-error');
+  await signForm(app);
+  await app.press(app.t('case:delivery.record'));
+  await app.pressRow(app.t('case:followUp.actions.extended.label'));
+  await capture('case/extension');
+  await app.goBack();
+  await app.pressRow(app.t('case:delivery.methods.handedOver'));
+  await capture('case/service-detail');
+});
+
+test('a Work Stoppage Order in force', async ({ app, capture, server }) => {
+  const { items } = await server.request(
+    'sworn',
+    'GET',
+    '/documents?type=stoppage',
+  );
+  await app.signIn('sworn');
+  await openFollowUp(app, items[0]);
+  await capture('case/follow-up-stoppage');
+});
+
+test('a visit and the case history', async ({ app, capture }) => {
+  await app.signIn('supervisor');
+  await openForm(app, { address: '17 Library Street' }, 'recordVisit');
+  await app.setDevice({ isAirplaneMode: true });
+  await app.fill(app.t('case:visit.progress'), '70');
+  await app.fill(
+    app.t('case:event.note'),
+    'The roof frame is in place. Nobody was working.',
+  );
+  await app.press(app.t('photo:add'));
+  await takePhoto(app);
+  await capture('case/visit');
+  await app.press(app.t('case:visit.submit'));
+  await app.getButton(app.t('case:history.openAll')).scrollIntoViewIfNeeded();
+  await capture('case/history-card');
+  await app.press(app.t('case:history.openAll'));
+  await capture('case/history');
+  await app.pressRow(app.t('case:sync.pending'));
+  await capture('case/visit-detail');
+});
+
+test('reported sites', async ({ app, capture }) => {
+  await app.signIn('supervisor');
+  await app.pressRow(app.t('home:shortcuts.reportSite'));
+  await expect(app.getText(app.t('case:site.nearbyTitle'))).toBeVisible();
+  await capture('case/site');
+  await app.press(app.t('case:site.submit'));
+  await capture('case/site-errors');
+  await app.goBack();
+  await reportSite(app, 'Behind 9 Quarry Close');
+  await app.waitForSync();
+  await app.press(app.t('property:reported.merge'));
+  await capture('case/merge');
+  await app.pressRow('18 Acacia Avenue');
+  await capture('case/merge-confirmation');
+});
+
+test('no reported site', async ({ app, capture }) => {
+  await openAttentionList(app, 'reportedSites');
+  await capture('case/sites-empty');
+});

@@ -2235,6 +2235,7 @@ components:
         - date_unreadable
         - expiry_before_issue
         - permit_repeated
+        - permit_not_removed
         - number_unreadable
         - number_ambiguous
         - number_out_of_range

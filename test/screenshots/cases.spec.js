@@ -4,12 +4,7 @@ import {
   reportSite,
   startDeliveryAttempt,
 } from '../harness/caseSteps';
-import {
-  issueOnServer,
-  openForm,
-  signForm,
-  takePhoto,
-} from '../harness/documentSteps';
+import { issueOnServer, signForm, takePhoto } from '../harness/documentSteps';
 import { openAttentionList } from '../harness/supervisorSteps';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -49,7 +44,9 @@ test('a Work Stoppage Order in force', async ({ app, capture, server }) => {
 
 test('a visit and the case history', async ({ app, capture }) => {
   await app.signIn('supervisor');
-  await openForm(app, { address: '17 Library Street' }, 'recordVisit');
+  await app.openProperty('17 Library Street');
+  await expect(app.getButton(/^WSO-/)).toBeVisible();
+  await app.press(app.t('property:actions.recordVisit'));
   await app.setDevice({ isAirplaneMode: true });
   await app.fill(app.t('case:visit.progress'), '70');
   await app.fill(

@@ -4,7 +4,6 @@ import { DOCUMENT_TYPE_ICONS, List, Pill } from '../../components';
 import { RowCard } from '../../components/RowCard';
 import { getDisplayNumber } from '../../domain/documentTypes';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { joinDetails } from '../../i18n/joinDetails';
 import { useFollowUpsQuery } from '../../store/localQueries';
 import { FOLLOW_UP_APPEARANCES } from '../caseHistory/caseAppearances';
 import { useDeadlineText } from './useDeadlineText';
@@ -19,10 +18,7 @@ function FollowUpCard({ summons }) {
       icon={DOCUMENT_TYPE_ICONS[summons.type]}
       tone={appearance.tone}
       title={summons.snapshot.address}
-      subtitle={joinDetails(
-        t(`documentTypes.${summons.type}`),
-        getDisplayNumber(summons),
-      )}
+      subtitle={`${t(`documentTypes.${summons.type}`)}\n${getDisplayNumber(summons)}`}
       accessory={
         <Pill label={formatTimeLeft(summons.currentDueOn)} {...appearance} />
       }

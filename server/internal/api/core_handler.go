@@ -9,13 +9,13 @@ import (
 	"aplomb/server/internal/account"
 	"aplomb/server/internal/auth"
 	"aplomb/server/internal/changefeed"
-	"aplomb/server/internal/database"
 	"aplomb/server/internal/openapi"
-	"aplomb/server/internal/problem"
 	"aplomb/server/internal/property"
 	"aplomb/server/internal/settings"
 	"aplomb/server/internal/signalr"
 )
+
+const hubPath = "/hub"
 
 // CoreHandler serves sessions, officers, settings, the register and the change feed.
 type CoreHandler struct {
@@ -30,12 +30,13 @@ type CoreHandler struct {
 }
 
 // registerCoreRoutes adds the routes that are not operations of openapi.yaml.
-func (h *CoreHandler) registerCoreRoutes(router gin.IRouter) {
+func (h *CoreHandler) registerCoreRoutes(router gin.IRouter, limitSignInRate gin.HandlerFunc) {
 	router.GET("/openapi.json", serveSpec)
-	router.GET("/readyz", h.serveReadiness)
-	router.GET("/auth/authorize", h.serveAuthorization)
-	router.GET(auth.CallbackPath, h.serveAuthorizationCallback)
-	router.GET("/hub", h.serveHub)
+	router.GET(livenessPath, serveLiveness)
+	router.GET(readinessPath, h.serveReadiness)
+	router.GET("/auth/authorize", limitSignInRate, h.serveAuthorization)
+	router.GET(auth.CallbackPath, limitSignInRate, h.serveAuthorizationCallback)
+	router.GET(hubPath, h.serveHub)
 }
 
 func serveSpec(c *gin.Context) {
@@ -45,13 +46,4 @@ func serveSpec(c *gin.Context) {
 		return
 	}
 	c.Data(http.StatusOK, gin.MIMEJSON, spec)
-}
-
-// serveReadiness checks PostgreSQL only, because issuing works without Redis, S3 and SMTP.
-func (h *CoreHandler) serveReadiness(c *gin.Context) {
-	if err := database.GetPool(h.DB).PingContext(c.Request.Context()); err != nil {
-		writeError(c, problem.New(http.StatusServiceUnavailable, "not_ready", "PostgreSQL is unreachable"))
-		return
-	}
-	c.String(http.StatusOK, "ready\n")
 }

@@ -1,6 +1,7 @@
 package api
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"log/slog"
@@ -21,8 +22,12 @@ var (
 // writeError responds with the problem that err describes. Any other error is logged and becomes a 500.
 func writeError(c *gin.Context, err error) {
 	response := convertToProblem(err)
-	if response == errInternal && c.Request.Context().Err() == nil {
-		slog.ErrorContext(c.Request.Context(), "request failed", "method", c.Request.Method, "route", c.FullPath(), "error", err)
+	switch ctx := c.Request.Context(); {
+	case errors.Is(ctx.Err(), context.DeadlineExceeded):
+		// A body cut short by the timeout must not become a 422, which ends a phone's retries.
+		response = errTimeout
+	case response == errInternal && ctx.Err() == nil:
+		slog.ErrorContext(ctx, "request failed", "route", getRoute(c), "error", err)
 	}
 	if c.Writer.Written() {
 		// Closing the connection is the only way to tell the client that the body is incomplete.

@@ -9,6 +9,7 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/klauspost/compress/gzhttp"
 
+	"aplomb/server/internal/config"
 	"aplomb/server/internal/openapi"
 	"aplomb/server/internal/problem"
 )
@@ -22,30 +23,40 @@ type Handler struct {
 }
 
 // NewRouter returns the server's HTTP handler.
-func NewRouter(handler Handler, now func() time.Time) (http.Handler, error) {
+func NewRouter(handler Handler, httpConfig config.HTTP, now func() time.Time) (http.Handler, error) {
 	operations, err := loadOperations()
 	if err != nil {
 		return nil, fmt.Errorf("load the OpenAPI document: %w", err)
+	}
+	signInRateLimit, err := NewRateLimit(httpConfig.SignInRequestsPerMinute)
+	if err != nil {
+		return nil, err
+	}
+	officerRateLimit, err := NewRateLimit(httpConfig.OfficerRequestsPerMinute)
+	if err != nil {
+		return nil, err
 	}
 
 	gin.SetMode(gin.ReleaseMode)
 	router := gin.New()
 	router.ContextWithFallback = true
 	router.HandleMethodNotAllowed = true
-	if err := router.SetTrustedProxies(nil); err != nil {
+	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
+	if err := router.SetTrustedProxies(httpConfig.TrustedProxies); err != nil {
 		return nil, err
 	}
-	router.Use(recoverFromPanic, setResponseHeaders(now))
+	router.Use(observeRequest, recoverFromPanic, setResponseHeaders(now), limitDuration(httpConfig.RequestTimeout, httpConfig.BulkRequestTimeout))
 	router.NoRoute(func(c *gin.Context) { writeError(c, problem.NotFound("path", c.Request.URL.Path)) })
 	router.NoMethod(func(c *gin.Context) {
 		writeError(c, problem.New(http.StatusMethodNotAllowed, "method_not_allowed", "the path does not accept method "+c.Request.Method))
 	})
 
-	handler.registerCoreRoutes(router)
+	handler.registerCoreRoutes(router, limitAddressRate(signInRateLimit))
 	handler.registerPublicPages(router)
 
 	apiRoutes := router.Group("",
 		authenticateRequest(operations, handler.Sessions, now),
+		limitCallerRate(officerRateLimit, signInRateLimit),
 		validateRequest(operations, handler.recordInvalidRequest))
 	strictHandler := openapi.NewStrictHandlerWithOptions(handler, []openapi.StrictMiddlewareFunc{copyContext}, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingError,
@@ -78,5 +89,7 @@ func setResponseHeaders(now func() time.Time) gin.HandlerFunc {
 		c.Header("Date", now().UTC().Format(http.TimeFormat))
 		c.Header("Cache-Control", "no-store")
 		c.Header("X-Content-Type-Options", "nosniff")
+		// Browsers ignore this header over plain HTTP.
+		c.Header("Strict-Transport-Security", "max-age=31536000")
 	}
 }

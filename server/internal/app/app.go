@@ -15,6 +15,7 @@ import (
 	"aplomb/server/internal/database"
 	"aplomb/server/internal/jobs"
 	"aplomb/server/internal/objectstore"
+	"aplomb/server/internal/restore"
 )
 
 // Options are the parts of the server that are code rather than configuration.
@@ -61,6 +62,9 @@ func (a *App) wireServices(ctx context.Context, options Options) (err error) {
 	if err = database.RequireMigrated(ctx, a.DB); err != nil {
 		return err
 	}
+	if err = restore.RequireMarked(ctx, a.DB); err != nil {
+		return err
+	}
 	if a.Store, err = objectstore.New(ctx, a.Config.S3); err != nil {
 		return err
 	}
@@ -79,7 +83,7 @@ func (a *App) wireServices(ctx context.Context, options Options) (err error) {
 	if a.Handler.RegisterHandler, err = a.newRegisterHandler(ctx); err != nil {
 		return err
 	}
-	a.Router, err = api.NewRouter(a.Handler, a.Now)
+	a.Router, err = api.NewRouter(a.Handler, a.Config.HTTP, a.Now)
 	return err
 }
 

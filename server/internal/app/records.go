@@ -4,8 +4,6 @@ import (
 	"context"
 	"time"
 
-	"github.com/sethvargo/go-limiter/memorystore"
-
 	"aplomb/server/internal/api"
 	"aplomb/server/internal/caseevent"
 	"aplomb/server/internal/casefile"
@@ -37,9 +35,7 @@ func (a *App) newRecordsHandler(context.Context) (*api.RecordsHandler, error) {
 	a.Jobs.Register(photos.NewThumbnailJob())
 	a.Jobs.Schedule("queue overdue mail", overdueMailCheckInterval, documents.QueueOverdueMail)
 
-	rateLimit, err := memorystore.New(&memorystore.Config{
-		Tokens: publicRequestsPerMinute, Interval: time.Minute, SweepInterval: time.Minute, SweepMinTTL: 2 * time.Minute,
-	})
+	rateLimit, err := api.NewRateLimit(publicRequestsPerMinute)
 	if err != nil {
 		return nil, err
 	}

@@ -5,15 +5,12 @@ import (
 	"crypto/hmac"
 	"crypto/sha256"
 	"errors"
-	"fmt"
-	"net/url"
+	"log/slog"
 	"strings"
 	"time"
 
 	"github.com/caarlos0/env/v11"
 )
-
-const minSecretKeyLength = 32
 
 // Config is everything that `aplomb serve` needs.
 type Config struct {
@@ -21,13 +18,32 @@ type Config struct {
 	S3       S3
 	SMTP     SMTP
 	OIDC     OIDC
+	HTTP     HTTP
 
-	ListenAddress string `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	// PublicURL is the server's address as phones reach it, without a trailing slash.
 	PublicURL       string        `env:"PUBLIC_URL,notEmpty"`
 	SecretKey       string        `env:"SECRET_KEY,notEmpty"`
 	SessionLifetime time.Duration `env:"SESSION_LIFETIME" envDefault:"720h"`
 	RedisURL        string        `env:"REDIS_URL,notEmpty"`
+}
+
+// HTTP configures the listeners and the limits on requests.
+type HTTP struct {
+	ListenAddress string `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	// MetricsAddress is empty when no metrics are served.
+	MetricsAddress     string `env:"METRICS_ADDRESS"`
+	TLSCertificateFile string `env:"TLS_CERTIFICATE_FILE"`
+	TLSKeyFile         string `env:"TLS_KEY_FILE"`
+	// TrustedProxies are the addresses and CIDR ranges whose X-Forwarded-For names the client.
+	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+
+	RequestTimeout time.Duration `env:"REQUEST_TIMEOUT" envDefault:"3m"`
+	// BulkRequestTimeout applies to imports, exports and case files.
+	BulkRequestTimeout time.Duration `env:"BULK_REQUEST_TIMEOUT" envDefault:"1h"`
+	// SignInRequestsPerMinute applies per client address. A sign-in takes three requests.
+	SignInRequestsPerMinute  uint64 `env:"SIGN_IN_REQUESTS_PER_MINUTE" envDefault:"1200"`
+	OfficerRequestsPerMinute uint64 `env:"OFFICER_REQUESTS_PER_MINUTE" envDefault:"300000"`
 }
 
 // Database is the part of the configuration that every command needs.
@@ -36,13 +52,15 @@ type Database struct {
 	PoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"20"`
 }
 
-// S3 locates the bucket for photos and PDFs. Without an access key, the AWS SDK's credential chain applies.
+// S3 locates the bucket for photos and PDFs.
 type S3 struct {
 	Bucket          string `env:"S3_BUCKET,notEmpty"`
 	Region          string `env:"S3_REGION" envDefault:"us-east-1"`
 	Endpoint        string `env:"S3_ENDPOINT"`
 	AccessKeyID     string `env:"S3_ACCESS_KEY_ID"`
 	SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY"`
+	// UseAWSCredentialChain is opt-in, because the chain queries the instance metadata address.
+	UseAWSCredentialChain bool `env:"S3_USE_AWS_CREDENTIAL_CHAIN"`
 }
 
 // SMTPSecurity selects how the connection to the SMTP server is encrypted.
@@ -78,35 +96,7 @@ func Parse(environment map[string]string) (Config, error) {
 	var config Config
 	parseError := env.ParseWithOptions(&config, env.Options{Environment: environment})
 	config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")
-	return config, errors.Join(parseError, config.validate())
-}
-
-// validate skips empty required values, which the parser has already reported.
-func (c Config) validate() error {
-	var errs []error
-	if c.SecretKey != "" && len(c.SecretKey) < minSecretKeyLength {
-		errs = append(errs, fmt.Errorf("SECRET_KEY must have at least %d characters, got %d", minSecretKeyLength, len(c.SecretKey)))
-	}
-	if c.PublicURL != "" && !isHTTPURL(c.PublicURL) {
-		errs = append(errs, fmt.Errorf("PUBLIC_URL must be an absolute HTTP or HTTPS URL, got %q", c.PublicURL))
-	}
-	if c.SessionLifetime <= 0 {
-		errs = append(errs, fmt.Errorf("SESSION_LIFETIME must be positive, got %s", c.SessionLifetime))
-	}
-	if c.Database.PoolSize < 2 {
-		errs = append(errs, fmt.Errorf("DATABASE_POOL_SIZE must be at least 2, got %d", c.Database.PoolSize))
-	}
-	switch c.SMTP.Security {
-	case SMTPSecurityStartTLS, SMTPSecurityTLS, SMTPSecurityNone:
-	default:
-		errs = append(errs, fmt.Errorf("SMTP_SECURITY must be starttls, tls or none, got %q", c.SMTP.Security))
-	}
-	return errors.Join(errs...)
-}
-
-func isHTTPURL(value string) bool {
-	parsed, err := url.Parse(value)
-	return err == nil && parsed.Host != "" && (parsed.Scheme == "http" || parsed.Scheme == "https")
+	return config, errors.Join(nameParseErrors(parseError), config.validate())
 }
 
 // DeriveKey returns an independent 256-bit key for each purpose, so a value signed for one is invalid for another.

@@ -86,6 +86,7 @@ func (q *Queue) Run(ctx context.Context) error {
 		TaskCheckInterval:        250 * time.Millisecond,
 		DelayedTaskCheckInterval: time.Second,
 		RetryDelayFunc:           computeRetryDelay,
+		Logger:                   asynqLogger{},
 		LogLevel:                 asynq.WarnLevel,
 		ErrorHandler: asynq.ErrorHandlerFunc(func(ctx context.Context, task *asynq.Task, err error) {
 			slog.ErrorContext(ctx, "task failed", "type", task.Type(), "id", string(task.Payload()), "error", err)
@@ -94,7 +95,9 @@ func (q *Queue) Run(ctx context.Context) error {
 	mux := asynq.NewServeMux()
 	for _, job := range q.jobs {
 		mux.HandleFunc(job.Type, func(ctx context.Context, task *asynq.Task) error {
-			return job.Handle(ctx, string(task.Payload()))
+			err := job.Handle(ctx, string(task.Payload()))
+			countTaskRun(job.Type, err)
+			return err
 		})
 	}
 	if err := server.Start(mux); err != nil {
@@ -136,10 +139,14 @@ func (q *Queue) newPollTask(job Job) periodicTask {
 		interval: cmp.Or(job.PollInterval, defaultPollInterval),
 		run: func(ctx context.Context) error {
 			ids, err := job.ListPending(ctx)
+			if err != nil {
+				return err
+			}
+			pendingTaskCount.WithLabelValues(job.Type).Set(float64(len(ids)))
 			for _, id := range ids {
 				q.Enqueue(job.Type, id)
 			}
-			return err
+			return nil
 		},
 	}
 }
@@ -156,6 +163,7 @@ func (q *Queue) forwardToRedis(ctx context.Context) {
 			task := asynq.NewTask(key.jobType, []byte(key.id), asynq.TaskID(key.jobType+":"+key.id), asynq.MaxRetry(math.MaxInt32))
 			_, err := client.EnqueueContext(ctx, task)
 			if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) && ctx.Err() == nil {
+				enqueueFailureCount.Inc()
 				slog.WarnContext(ctx, "enqueue failed; the next poll retries it", "type", key.jobType, "error", err)
 			}
 		}

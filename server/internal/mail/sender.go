@@ -89,7 +89,8 @@ func (s *sender) sendMessage(ctx context.Context, id string) error {
 			return tx.Model(&row).Update("rejected_at", s.now()).Error
 		}
 		if err != nil {
-			return fmt.Errorf("send mail message %s: %w", id, err)
+			// The error is logged, and both go-mail and SMTP servers quote the address in it.
+			return fmt.Errorf("send mail message %s: %s", id, strings.ReplaceAll(err.Error(), row.Recipient, "[recipient]"))
 		}
 		return tx.Model(&row).Update("sent_at", s.now()).Error
 	})

@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
 	awshttp "github.com/aws/aws-sdk-go-v2/aws/transport/http"
@@ -19,7 +20,11 @@ import (
 	"aplomb/server/internal/config"
 )
 
-const maxIdleConnections = 64
+const (
+	maxIdleConnections = 64
+	// responseTimeout frees a background worker from an S3 server that has stopped answering.
+	responseTimeout = 30 * time.Second
+)
 
 var (
 	// ErrExists means that the key already holds an object, which is left unchanged.
@@ -36,11 +41,15 @@ type Store struct {
 
 // New returns a client for the configured bucket. It makes no request.
 func New(ctx context.Context, s3Config config.S3) (*Store, error) {
+	if err := s3Config.Validate(); err != nil {
+		return nil, err
+	}
 	httpClient := awshttp.NewBuildableClient().WithTransportOptions(func(transport *http.Transport) {
 		transport.MaxIdleConnsPerHost = maxIdleConnections
+		transport.ResponseHeaderTimeout = responseTimeout
 	})
 	loadOptions := []func(*awsconfig.LoadOptions) error{awsconfig.WithRegion(s3Config.Region), awsconfig.WithHTTPClient(httpClient)}
-	if s3Config.AccessKeyID != "" {
+	if !s3Config.UseAWSCredentialChain {
 		provider := credentials.NewStaticCredentialsProvider(s3Config.AccessKeyID, s3Config.SecretAccessKey, "")
 		loadOptions = append(loadOptions, awsconfig.WithCredentialsProvider(provider))
 	}

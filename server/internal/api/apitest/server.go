@@ -3,6 +3,7 @@ package apitest
 
 import (
 	"context"
+	"log/slog"
 	"maps"
 	"net/http"
 	"net/http/httptest"
@@ -54,6 +55,14 @@ type Server struct {
 // NewServer starts a server that stops when the test ends.
 func NewServer(t testing.TB) *Server {
 	t.Helper()
+	return NewServerWith(t, nil)
+}
+
+// NewServerWith is NewServer with additional configuration variables.
+func NewServerWith(t testing.TB, variables map[string]string) *Server {
+	t.Helper()
+	// At the info level, every request is logged.
+	slog.SetLogLoggerLevel(slog.LevelWarn)
 	s := &Server{t: t, Clock: &fake.Clock{}, Redis: miniredis.RunT(t)}
 	var err error
 	s.Mail, err = fake.StartMailServer()
@@ -73,6 +82,7 @@ func NewServer(t testing.TB) *Server {
 	}
 	maps.Copy(s.environment, s.Mail.GetEnvironment())
 	maps.Copy(s.environment, s.S3.GetEnvironment())
+	maps.Copy(s.environment, variables)
 	s.App, s.URL = s.StartReplica()
 	s.DB = s.App.DB
 

@@ -22,6 +22,7 @@ let supervisor;
 let expectedPdfs;
 let lostSite;
 let lostProperty;
+let lostPropertyWithDocument;
 let lostDocumentCount;
 let unmarkedStartError;
 let documentIssuedOffline;
@@ -108,6 +109,10 @@ beforeAll(async () => {
   lostSite = await apps.control.actions.reportSite(createSiteInput());
   await issueAndPrint(apps.control, lostSite, 'warning');
   lostProperty = await createProperty(supervisor);
+  lostPropertyWithDocument = await createProperty(supervisor);
+  await apps.sworn.syncNow();
+  await issueAndPrint(apps.sworn, lostPropertyWithDocument, 'stoppage');
+  await issueAndPrint(apps.sworn, lostSite, 'notice');
   await apps.control.syncNow();
   expectedPdfs = await downloadPdfs();
   ROLES.forEach(role => apps[role].phone.setOnline(false));
@@ -144,7 +149,7 @@ describe('after a restore from an older backup', () => {
       printedDocuments.map(({ id }) => supervisor.get(`/documents/${id}`)),
     );
 
-    expect(lostDocumentCount).toBe(6);
+    expect(lostDocumentCount).toBe(8);
     expect(actual).toMatchObject(
       printedDocuments.map(({ id, number }) => ({
         id,
@@ -196,7 +201,13 @@ describe('after a restore from an older backup', () => {
     });
   });
 
-  test('phones drop a property that the restore lost', async () => {
+  test('a lost property that has a document returns as a reported site', async () => {
+    const actual = await apps.control.read('property', lostPropertyWithDocument.id);
+
+    expect(actual).toMatchObject({ registration: 'reported', workStopped: true });
+  });
+
+  test('phones drop a lost property that has no document', async () => {
     expect(await apps.control.read('property', lostProperty.id)).toBeNull();
   });
 

@@ -18,7 +18,8 @@ func init() {
 		Long: `Prepare a database restored from a backup. Run it once, while every server is stopped.
 
 It reserves a range of each number sequence for the documents issued since the backup, and ends every
-session. As officers sign in, their phones send those documents again, and each reclaims its number.`,
+session and share link. As officers sign in, their phones send those documents again, and each reclaims
+its number.`,
 		Example: "  aplomb mark-restored --range-size 1000",
 		Args:    cobra.NoArgs,
 		RunE:    func(command *cobra.Command, _ []string) error { return runMarkRestored(command, rangeSize) },
@@ -45,6 +46,6 @@ func runMarkRestored(command *cobra.Command, rangeSize int) error {
 		lastNumber := document.Number{Prefix: reserved.Prefix, Year: reserved.Year, Sequence: reserved.LastSequence}
 		command.Printf("Reserved %s to %s.\n", firstNumber, lastNumber)
 	}
-	command.Println("Every session has ended. Start the server, and ask every officer to sign in again on each of their phones.")
+	command.Println("Every session and share link has ended. Start the server, and ask every officer to sign in again on each of their phones.")
 	return nil
 }

@@ -41,6 +41,11 @@ func (s *Service) Issue(ctx context.Context, actor officer.Actor, submission Sub
 			return err
 		}
 		content := newContent(actor, submission, requestHash, s.Now())
+		if len(propertyCase) == 0 {
+			if propertyCase, err = recoverCase(tx, actor, content); err != nil {
+				return err
+			}
+		}
 		check := validator{tx: tx, actor: actor, propertyCase: propertyCase, content: &content}
 		if err := check.validateDocument(s.Settings, latestSettings); err != nil {
 			return err

@@ -26,10 +26,13 @@ func (s *Service) ReportSite(ctx context.Context, actor officer.Actor, input ope
 		return openapi.Property{}, err
 	}
 	return s.writeProperty(ctx, input.ID, func(tx *gorm.DB) error {
+		now := s.now()
+		if isCompleted, err := completeRecoveredSite(tx, actor, input, requestHash, now); isCompleted || err != nil {
+			return err
+		}
 		if isReplay, err := detectReplay(tx, &Property{}, input.ID, requestHash); isReplay || err != nil {
 			return err
 		}
-		now := s.now()
 		row := Property{
 			ID: input.ID, Address: strings.TrimSpace(input.Address), Description: &input.Description,
 			OwnerName: trimOptionalText(input.OwnerName), Lat: &input.Lat, Lon: &input.Lon,
@@ -38,10 +41,14 @@ func (s *Service) ReportSite(ctx context.Context, actor officer.Actor, input ope
 		if err := tx.Create(&row).Error; err != nil {
 			return err
 		}
-		entry := newAuditEntry(actor, row, "reported").WithContext(input.Context)
-		entry.Details["occurredAt"] = input.OccurredAt
-		return recordChange(tx, row, entry)
+		return recordReport(tx, actor, row, input)
 	})
+}
+
+func recordReport(tx *gorm.DB, actor officer.Actor, row Property, input openapi.SiteInput) error {
+	entry := newAuditEntry(actor, row, "reported").WithContext(input.Context)
+	entry.Details["occurredAt"] = input.OccurredAt
+	return recordChange(tx, row, entry)
 }
 
 // MergeSite merges the reported site siteID into the property or site targetID, and returns the merged site.

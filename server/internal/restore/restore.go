@@ -13,13 +13,14 @@ import (
 	"aplomb/server/internal/changefeed"
 	"aplomb/server/internal/database"
 	"aplomb/server/internal/document"
+	"aplomb/server/internal/share"
 )
 
 // ErrNotMarked means that serving the database could give a printed number to a second document.
 var ErrNotMarked = errors.New("the database at DATABASE_URL was restored from a dump: run `aplomb mark-restored`")
 
 // MarkRestored reserves rangeSize numbers of each sequence for the documents that the restore lost, expires
-// every change feed cursor, so that phones send their records again, and ends every session.
+// every change feed cursor, so that phones send their records again, and ends every session and share link.
 func MarkRestored(ctx context.Context, db *gorm.DB, now time.Time, rangeSize int) ([]document.ReservedRange, error) {
 	return database.RunTransaction(ctx, db, func(tx *gorm.DB) ([]document.ReservedRange, error) {
 		ranges, err := document.ReserveRanges(tx, now, rangeSize)
@@ -30,6 +31,9 @@ func MarkRestored(ctx context.Context, db *gorm.DB, now time.Time, rangeSize int
 			return nil, err
 		}
 		if err := auth.EndAllSessions(tx, now); err != nil {
+			return nil, err
+		}
+		if err := share.RevokeAll(tx, now); err != nil {
 			return nil, err
 		}
 		return ranges, tx.Exec("UPDATE restore_marker SET transaction_id = DEFAULT").Error

@@ -108,17 +108,7 @@ func (s *Service) Revoke(ctx context.Context, actor officer.Actor, id uuid.UUID)
 			return openapi.Share{}, err
 		}
 	}
-	err = document.LockDocument(db, row.Content.DocumentID, func(tx *gorm.DB, _ record.Case, shared document.Row) error {
-		now := s.Now()
-		result := tx.Model(&shareRow{}).Where("id = ? AND revoked_at IS NULL", id).Update("revoked_at", now)
-		if result.Error != nil || result.RowsAffected == 0 {
-			return result.Error
-		}
-		entry := record.Shares.NewEntry(actor, shared.Content.PropertyID, id, now)
-		entry.Action, entry.Details = record.ActionRevoked, shared.GetAuditDetails()
-		return audit.Append(tx, entry)
-	})
-	if err != nil {
+	if err := revokeShare(db, row.Content, actor.NewAuditEntry(record.Shares.EntityType, id.String(), record.ActionRevoked, s.Now())); err != nil {
 		return openapi.Share{}, err
 	}
 	row, err = findRow(db, id)

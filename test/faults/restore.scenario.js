@@ -202,9 +202,15 @@ describe('after a restore from an older backup', () => {
   });
 
   test('a lost property that has a document returns as a reported site', async () => {
-    const actual = await apps.control.read('property', lostPropertyWithDocument.id);
+    const actual = await apps.control.read(
+      'property',
+      lostPropertyWithDocument.id,
+    );
 
-    expect(actual).toMatchObject({ registration: 'reported', workStopped: true });
+    expect(actual).toMatchObject({
+      registration: 'reported',
+      workStopped: true,
+    });
   });
 
   test('phones drop a lost property that has no document', async () => {

@@ -32,7 +32,7 @@ func FuzzCursorIsAcceptedOrRefusedByEveryList(f *testing.F) {
 		feedPosition + `"previous":"1:1:","typeIndex":-1}`,
 		feedPosition + `"previous":"1:1:","typeIndex":7}`,
 		`{"address":"\u0000","id":"ffffffff-ffff-ffff-ffff-ffffffffffff"}`,
-		`{"receivedAt":"0000-01-01T00:00:00Z","at":"9999-12-31T23:59:59Z","id":-9223372036854775808}`,
+		`{"time":"0000-01-01T00:00:00Z","at":"9999-12-31T23:59:59Z","id":-9223372036854775808}`,
 	} {
 		f.Add([]byte(position))
 	}

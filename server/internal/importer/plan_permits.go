@@ -60,6 +60,9 @@ func (plan *plan) completePermit(record record, stored *property.Permit) (fields
 	fields.AuthorisedSurfaceM2 = cmp.Or(fields.AuthorisedSurfaceM2, previous.AuthorisedSurfaceM2)
 
 	if openapi.ImportStatus(fields.Status) == openapi.ImportStatusNone {
+		if stored != nil {
+			plan.warn(record.rowIndex, openapi.ImportFieldStatus, openapi.ImportProblemCodePermitNotRemoved)
+		}
 		return fields, false
 	}
 	if fields.Status == "" {

@@ -142,7 +142,7 @@ func (columns permitColumns) parsePermit(findings *findings, rowIndex int) *open
 	statusText := truncateText(findings.file.getText(row, openapi.ImportFieldStatus), maxTextLength)
 	status := columns.statuses[statusText]
 	if status != nil && *status == openapi.ImportStatusNone {
-		return nil
+		return &openapi.PermitFields{PermitNo: findings.file.getText(row, openapi.ImportFieldPermitNo), Status: openapi.PermitStatus(*status)}
 	}
 	permit := &openapi.PermitFields{
 		PermitNo:            parseIdentifier(findings, rowIndex, openapi.ImportFieldPermitNo),

@@ -23,6 +23,7 @@ var problemTexts = map[openapi.ImportProblemCode]struct{ en, fr string }{
 	openapi.ImportProblemCodeDateUnreadable:    {"the date is unreadable", "la date est illisible"},
 	openapi.ImportProblemCodeExpiryBeforeIssue: {"the permit expires before its issue date", "le permis expire avant sa délivrance"},
 	openapi.ImportProblemCodePermitRepeated:    {"an earlier row gives this permit other details", "une ligne précédente décrit ce permis autrement"},
+	openapi.ImportProblemCodePermitNotRemoved:  {"the register has this permit, which cannot be removed", "le registre contient ce permis, qui ne peut pas être supprimé"},
 	openapi.ImportProblemCodeNumberUnreadable:  {"the number is unreadable", "le nombre est illisible"},
 	openapi.ImportProblemCodeNumberAmbiguous:   {"the separator may mark decimals or thousands", "le séparateur peut marquer les décimales ou les milliers"},
 	openapi.ImportProblemCodeNumberOutOfRange:  {"the number is out of range", "le nombre est hors limites"},

@@ -35,6 +35,16 @@ func TestSuggestionRecognisesEveryFieldInEachSpelling(t *testing.T) {
 	}
 }
 
+func TestValuesThatResembleHeadersAreStillData(t *testing.T) {
+	const rows = "Parcel 1;Address 1;Zone A\nParcel 2;Address 2;Zone B\n"
+	for _, header := range []string{"parcel;address;zone\n", "SMP;DIRECCION;BARRIO\n"} {
+		actual, err := Inspect([]byte(header+rows), openapi.ImportSource{})
+
+		require.NoError(t, err)
+		assert.Equal(t, 2, actual.RowCount, header)
+	}
+}
+
 func TestSuggestionJoinsASplitParcelAndAddress(t *testing.T) {
 	actual := suggestForHeader(t, "Commune;Libellé de la voie;Numéro de voie;Numéro de parcelle;Section")
 

@@ -69,7 +69,7 @@ func findRowIndex(rows []Row, rowNumber int) int {
 // are told apart by having few cells.
 func findHeaderIndex(rows []Row, isKnownHeader func(string) bool) int {
 	usualCount := findMode(rows, func(row Row) int { return countFilled(row.Cells) })
-	bestIndex, bestKnownCount := -1, minKnownHeaderCount-1
+	bestIndex, bestKnownCount := -1, findKnownCountOfData(rows, isKnownHeader)
 	for index, row := range rows {
 		if knownCount := countKnown(row, isKnownHeader); knownCount > bestKnownCount {
 			bestIndex, bestKnownCount = index, knownCount
@@ -91,17 +91,23 @@ func isSecondHeader(rows []Row, isKnownHeader func(string) bool) bool {
 	if slices.ContainsFunc(candidate.Cells, dataPattern.MatchString) {
 		return false
 	}
-	if countKnown(candidate, isKnownHeader) >= minKnownHeaderCount || slices.ContainsFunc(candidate.Cells, unitPattern.MatchString) {
+	if countKnown(candidate, isKnownHeader) > findKnownCountOfData(rows, isKnownHeader) || slices.ContainsFunc(candidate.Cells, unitPattern.MatchString) {
 		return true
 	}
 	// A column of numbers or dates whose first cell is a word has a name there.
-	wordsAboveNumbers := 0
+	wordsAboveNumbers := map[string]bool{}
 	for index, cell := range candidate.Cells {
 		if len(rows) > 1 && len(cell) > len("n/a") && numericPattern.MatchString(rows[1].Text(index)) {
-			wordsAboveNumbers++
+			wordsAboveNumbers[cell] = true
 		}
 	}
-	return wordsAboveNumbers >= 3
+	return len(wordsAboveNumbers) >= 3
+}
+
+// findKnownCountOfData returns the number of known names that a header must exceed, since values
+// such as "Zone A" and "Parcel 4" also look like names. It takes the last row as a sample of data.
+func findKnownCountOfData(rows []Row, isKnownHeader func(string) bool) int {
+	return max(minKnownHeaderCount-1, countKnown(rows[len(rows)-1], isKnownHeader))
 }
 
 func nameColumns(headers []Row) []Column {

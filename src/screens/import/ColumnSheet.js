@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Button, OptionRow, Sheet } from '../../components';
+import { spacing } from '../../theme';
 
 /** Picks one column, or with `isJoinable` several, which are joined in the order of the taps. */
 export function ColumnSheet({
@@ -18,7 +19,16 @@ export function ColumnSheet({
   function renderCheckboxes(close) {
     return (
       <>
-        <AppText variant="secondary">{t('columns.joinHint')}</AppText>
+        <View style={styles.heading}>
+          <AppText variant="secondary" style={styles.hint}>
+            {t('columns.joinHint')}
+          </AppText>
+          <Button
+            isCompact
+            label={t('common:actions.done')}
+            onPress={() => close()}
+          />
+        </View>
         <View>
           {columns.map(column => {
             const position = names.indexOf(column.name) + 1;
@@ -40,7 +50,6 @@ export function ColumnSheet({
             );
           })}
         </View>
-        <Button label={t('common:actions.done')} onPress={() => close()} />
       </>
     );
   }
@@ -78,3 +87,8 @@ export function ColumnSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  hint: { flex: 1 },
+});

@@ -10,12 +10,7 @@ import {
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
 
-const INITIAL_PROGRESS = { phase: 'reading', percent: 0 };
-
-export function ImportProgress({
-  progress = INITIAL_PROGRESS,
-  isDisconnected,
-}) {
+export function ImportProgress({ progress, isDisconnected }) {
   const { t } = useTranslation('import');
   const { formatPercent } = useFormatters();
   const phaseText = t(`progress.phases.${progress.phase}`);

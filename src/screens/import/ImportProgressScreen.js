@@ -1,6 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, Screen, ScrollContent } from '../../components';
+import {
+  ErrorState,
+  QueryContent,
+  Screen,
+  ScrollContent,
+} from '../../components';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import {
   useImportQuery,
@@ -16,10 +21,11 @@ export function ImportProgressScreen({ route }) {
   const { t } = useTranslation('import');
   const { syncNow } = useSyncStatus();
   const [isRunning, setIsRunning] = useState(true);
-  const { data, error } = useImportQuery(importId, {
+  const query = useImportQuery(importId, {
     pollingInterval: isRunning ? POLLING_INTERVAL_MS : 0,
   });
   const [startImport, restart] = useStartImportMutation();
+  const { data, error } = query;
   const state = data?.state ?? 'running';
 
   useEffect(() => {
@@ -40,20 +46,26 @@ export function ImportProgressScreen({ route }) {
   }
   return (
     <Screen title={t('title')}>
-      <ScrollContent>
-        {state === 'failed' ? (
-          <ErrorState
-            title={t('progress.failed')}
-            error={restart.error ?? data.problem}
-            onRetry={() => startImport({ id: importId, mapping: data.mapping })}
-          />
-        ) : (
-          <ImportProgress
-            progress={data?.progress}
-            isDisconnected={Boolean(error)}
-          />
+      <QueryContent query={query}>
+        {() => (
+          <ScrollContent>
+            {state === 'failed' ? (
+              <ErrorState
+                title={t('progress.failed')}
+                error={restart.error ?? data.problem}
+                onRetry={() =>
+                  startImport({ id: importId, mapping: data.mapping })
+                }
+              />
+            ) : (
+              <ImportProgress
+                progress={data.progress}
+                isDisconnected={Boolean(error)}
+              />
+            )}
+          </ScrollContent>
         )}
-      </ScrollContent>
+      </QueryContent>
     </Screen>
   );
 }

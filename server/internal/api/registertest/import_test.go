@@ -83,6 +83,15 @@ func TestDefaultStatusAndValidityLeaveAStoredPermitUnchanged(t *testing.T) {
 	assert.Equal(t, openapi.ImportCounts{Unchanged: 1}, actual.Report.Permits)
 }
 
+func TestStoredPermitThatTheFileNowRefusesIsReported(t *testing.T) {
+	f := newFixture(t)
+	f.importLines("parcel,address,permit number,status", "A-10,52 Mill Street,PC-1,pending")
+
+	actual := f.importLines("parcel,permit number,status", "A-10,PC-1,refused")
+
+	assert.Equal(t, openapi.ImportProblemCodePermitNotRemoved, actual.ProblemGroups[0].Problems[0].Code)
+}
+
 func TestUpdatedRecordsKeepTheirOldValues(t *testing.T) {
 	f := newFixture(t)
 	f.importLines(fullHeader, fullRow)

@@ -23,8 +23,8 @@ test('camera, strip and viewer', async ({ app, capture }) => {
   await app.fill(t('photo:caption'), 'North side, from the road');
   await capture('photo/review');
   await app.press(t('photo:review.useAndContinue'));
-  await app.setDevice({ isDiskFull: true });
   await app.press(t('photo:camera.turnTorchOn'));
+  await app.setDevice({ isDiskFull: true });
   await app.press(t('photo:camera.shutter'));
   await expect(app.getText(t('photo:failure.disk_full'))).toBeVisible();
   await capture('photo/camera-failure');

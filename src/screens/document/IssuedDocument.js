@@ -10,7 +10,10 @@ import {
 import { isSummons } from '../../domain/documentTypes';
 import { isInEffect } from '../../domain/followUp';
 import { usePdfUriQuery } from '../../store/fileQueries';
-import { useCaseHistoryQuery } from '../../store/localQueries';
+import {
+  useCaseHistoryQuery,
+  useSettingsRevisionQuery,
+} from '../../store/localQueries';
 import { makeStyles, spacing } from '../../theme';
 import { FollowUpTab } from '../followUp/FollowUpTab';
 import { DocumentActions } from './DocumentActions';
@@ -20,6 +23,7 @@ import { DocumentLinkBanner } from './DocumentLinkBanner';
 import { DocumentNotices } from './DocumentNotices';
 import { DocumentPaper } from './DocumentPaper';
 import { DocumentTabs } from './DocumentTabs';
+import { UnavailableRecordScreen } from './UnavailableRecordScreen';
 
 const EMPTY_HISTORY = { events: [], photos: [] };
 
@@ -36,14 +40,25 @@ export function IssuedDocument({ document, initialTab = 'paper' }) {
   const pdfQuery = usePdfUriQuery(
     number ? { id, number, photosComplete } : skipToken,
   );
-  const { data: history = EMPTY_HISTORY } = useCaseHistoryQuery(
-    document.propertyId,
+  const historyQuery = useCaseHistoryQuery(document.propertyId);
+  const settingsQuery = useSettingsRevisionQuery(
+    document.snapshot.settingsRevision,
   );
+  const history = historyQuery.data ?? EMPTY_HISTORY;
+  const title = t(`common:documentTypes.${document.type}`);
   const photos = listDocumentPhotos(document, history);
+
+  // The ticket needs both local reads, and Print would ignore a tap until they end.
+  const loadingQuery = [historyQuery, settingsQuery].find(
+    query => query.isLoading,
+  );
+  if (loadingQuery) {
+    return <UnavailableRecordScreen title={title} query={loadingQuery} />;
+  }
 
   return (
     <Screen
-      title={t(`common:documentTypes.${document.type}`)}
+      title={title}
       footer={
         isInEffect(document) && (
           <DocumentActions

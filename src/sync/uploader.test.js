@@ -368,6 +368,18 @@ describe('copying a refused document', () => {
     );
   });
 
+  test('ends Retry even if the app is killed once the draft is written', async () => {
+    app.phone.onOperation = () =>
+      app.state.drafts.length > 0 && app.phone.killProcess();
+    await expect(app.actions.copyToDraft(refused.id)).rejects.toThrow('killed');
+    app.phone.onOperation = () => {};
+
+    await app.restart();
+
+    expect(app.state.drafts).toHaveLength(1);
+    expect((await readOutboxStates(app))[refused.id]).toBe('abandoned');
+  });
+
   test('twice gives one draft', async () => {
     await Promise.all([
       app.actions.copyToDraft(refused.id),

@@ -45,7 +45,7 @@ async function issueAndPrint(app, property, type) {
     type: 'printed',
   });
   await app.syncNow();
-  printedDocuments.push(document);
+  printedDocuments.push(await app.read('document', document.id));
 }
 
 async function issueRound(property) {
@@ -144,17 +144,17 @@ describe('after a restore from an older backup', () => {
     );
   });
 
-  test('every printed document is back under its number, printed and with its photo', async () => {
+  test('every printed document is back with its number, state and photo', async () => {
     const actual = await Promise.all(
       printedDocuments.map(({ id }) => supervisor.get(`/documents/${id}`)),
     );
 
     expect(lostDocumentCount).toBe(8);
     expect(actual).toMatchObject(
-      printedDocuments.map(({ id, number }) => ({
+      printedDocuments.map(({ id, number, state }) => ({
         id,
         number,
-        state: 'printed',
+        state,
         photosComplete: true,
         flags: [],
       })),

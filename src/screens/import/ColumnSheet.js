@@ -25,6 +25,7 @@ export function ColumnSheet({
           </AppText>
           <Button
             isCompact
+            style={styles.button}
             label={t('common:actions.done')}
             onPress={() => close()}
           />
@@ -91,4 +92,5 @@ export function ColumnSheet({
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   hint: { flex: 1 },
+  button: { minWidth: 96 },
 });

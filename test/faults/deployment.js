@@ -69,6 +69,7 @@ export class Deployment {
     for (const service of this.#startedServices.reverse()) {
       await service.kill();
     }
+    await this.s3?.removeSockets();
   }
 
   /** Runs a command of the binary with the servers' variables. */

@@ -16,6 +16,9 @@ import (
 // RejectedMailDomain is a domain whose addresses the mail server refuses permanently.
 const RejectedMailDomain = "rejected.example"
 
+// DeferredMailDomain is a domain whose addresses the mail server refuses temporarily.
+const DeferredMailDomain = "deferred.example"
+
 // Mail is a decoded message.
 type Mail struct {
 	To      string `json:"to"`
@@ -83,6 +86,9 @@ func (s *mailSession) Logout() error                        { return nil }
 func (s *mailSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	if strings.HasSuffix(recipient, "@"+RejectedMailDomain) {
 		return &smtp.SMTPError{Code: 550, Message: "mailbox does not exist"}
+	}
+	if strings.HasSuffix(recipient, "@"+DeferredMailDomain) {
+		return &smtp.SMTPError{Code: 451, Message: "<" + recipient + ">: try again later"}
 	}
 	s.recipient = recipient
 	return nil

@@ -1,12 +1,14 @@
 package jobs
 
 import (
+	"context"
 	"fmt"
 	"log/slog"
 	"os"
 
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/promauto"
+	"github.com/redis/go-redis/v9"
 )
 
 var (
@@ -30,6 +32,17 @@ func countTaskRun(jobType string, err error) {
 		outcome = "failure"
 	}
 	taskRunCount.WithLabelValues(jobType, outcome).Inc()
+}
+
+func init() {
+	redis.SetLogger(redisLogger{})
+}
+
+// redisLogger replaces go-redis's logger, which writes plain text.
+type redisLogger struct{}
+
+func (redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	slog.WarnContext(ctx, fmt.Sprintf(format, arguments...), "source", "go-redis")
 }
 
 // asynqLogger implements asynq.Logger on slog.

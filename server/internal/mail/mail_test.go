@@ -135,3 +135,13 @@ func TestPermanentlyRejectedRecipientIsNotRetried(t *testing.T) {
 
 	assert.NoError(t, server.App.Jobs.RunPending(t.Context()))
 }
+
+func TestDeliveryErrorOmitsTheRecipient(t *testing.T) {
+	server := apitest.NewServer(t)
+	queueMessage(t, server, message, "awa@"+fake.DeferredMailDomain)
+
+	err := server.App.Jobs.RunPending(t.Context())
+
+	require.ErrorContains(t, err, "try again later")
+	assert.NotContains(t, err.Error(), "awa@")
+}

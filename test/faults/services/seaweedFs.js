@@ -1,11 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { findFreePorts, requireOk, Service } from './processes';
 
 const BUCKET_NAME = 'aplomb';
-const PORT_OPTIONS = ['master', 'volume', 'filer', 's3'].flatMap(component => [
+const COMPONENTS = ['master', 'volume', 'filer', 's3'];
+const PORT_OPTIONS = COMPONENTS.flatMap(component => [
   `${component}.port`,
   `${component}.port.grpc`,
 ]);
@@ -68,6 +69,15 @@ export async function createSeaweedFs(directory) {
       S3_ENDPOINT: endpoint,
       S3_ACCESS_KEY_ID: credentials.accessKey,
       S3_SECRET_ACCESS_KEY: credentials.secretKey,
+    },
+    /** SeaweedFS has no option for the paths of these sockets. */
+    async removeSockets() {
+      for (const component of COMPONENTS) {
+        const port = ports[`${component}.port.grpc`];
+        await rm(`/tmp/seaweedfs-${component}-grpc-${port}.sock`, {
+          force: true,
+        });
+      }
     },
     createBucket() {
       const getAddress = component =>

@@ -72,7 +72,15 @@ describe('with 50,000 properties', () => {
           expected * 1.002 + 1,
         );
       }),
-      { seed: 1, numRuns: 4, examples: [[TOWN_CENTER]] },
+      {
+        seed: 1,
+        numRuns: 6,
+        examples: [
+          [TOWN_CENTER],
+          [{ lat: 43.34, lon: 5.4 }],
+          [{ lat: 43.388, lon: 5.37 }],
+        ],
+      },
     );
   });
 });

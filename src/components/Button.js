@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
  * @param {'solid' | 'outline' | 'text'} [props.variant]
  * @param {'primary' | 'danger'} [props.tone]
  * @param {boolean} [props.isCompact] Uses a smaller label, for a button inside a card.
- * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
+ * @param {boolean} [props.isLoading] Shows a spinner and disables the button.
  */
 export function Button({
   label,
@@ -19,7 +19,6 @@ export function Button({
   isCompact = false,
   isLoading = false,
   disabled,
-  onPress,
   style,
   ...touchableProps
 }) {
@@ -33,9 +32,8 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isLoading}
+      isBusy={isLoading}
       disabled={disabled}
-      onPress={isLoading ? undefined : onPress}
       style={[styles.button, variantStyles[variant], style]}
       {...touchableProps}
     >

@@ -1,11 +1,18 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-/** A Pressable with a role and with pressed and disabled feedback. */
-export function Touchable({ role = 'button', disabled, style, ...props }) {
+/** A Pressable with a role and with pressed and disabled feedback. `isBusy` disables it without dimming it. */
+export function Touchable({
+  role = 'button',
+  disabled,
+  isBusy,
+  style,
+  ...props
+}) {
   return (
     <Pressable
       role={role}
-      disabled={disabled}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

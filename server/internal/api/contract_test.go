@@ -51,5 +51,5 @@ func TestOpenAPIDocumentIsValid(t *testing.T) {
 	spec, err := openapi3.NewLoader().LoadFromFile("../../openapi.yaml")
 	require.NoError(t, err)
 
-	assert.NoError(t, spec.Validate(t.Context()))
+	assert.NoError(t, spec.Validate(t.Context(), openapi3.SetRegexCompiler(compilePattern)))
 }

@@ -2,6 +2,7 @@ package api
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"log/slog"
@@ -42,7 +43,12 @@ func writeError(c *gin.Context, err error) {
 }
 
 // writeDecodingError omits err from the response and the log, because it can quote the submitted values.
-func writeDecodingError(c *gin.Context, _ error) {
+func writeDecodingError(c *gin.Context, err error) {
+	// The schema's integer type admits 15.0 and 1e30, which Go's does not.
+	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
+		writeError(c, problem.InvalidField(typeError.Field, "invalid", "value must be a 64-bit integer without a fraction or an exponent"))
+		return
+	}
 	writeError(c, errMalformedRequest)
 }
 

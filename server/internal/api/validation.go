@@ -4,47 +4,27 @@ import (
 	"bytes"
 	"context"
 	"errors"
-	"fmt"
 	"io"
-	"maps"
 	"net/http"
-	"slices"
-	"strconv"
-	"strings"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
-	"github.com/google/uuid"
 
 	"aplomb/server/internal/openapi"
 	"aplomb/server/internal/problem"
 )
 
-const maxFieldErrorCount = 100
+var (
+	errUnsupportedMediaType = problem.New(http.StatusUnsupportedMediaType, "unsupported_media_type", "Content-Type must be application/json")
+	errBodyNotUTF8          = problem.New(errMalformedRequest.Status, errMalformedRequest.Code, "the request body must be UTF-8")
+)
 
-var errUnsupportedMediaType = problem.New(http.StatusUnsupportedMediaType, "unsupported_media_type", "Content-Type must be application/json")
-
-// kin-openapi accepts any string as a uuid unless a validator is given.
-var uuidValidation = openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
-
-var validationOptions = &openapi3filter.Options{
-	MultiError:              true,
-	KeepValidatedValue:      true,
-	SchemaValidationOptions: []openapi3.SchemaValidationOption{uuidValidation},
-}
-
-var fieldErrorCodesByKeyword = map[string]string{
-	"required":    "required",
-	"minLength":   "required",
-	"minItems":    "required",
-	"maxLength":   "too_long",
-	"maxItems":    "too_long",
-	"minimum":     "out_of_range",
-	"maximum":     "out_of_range",
-	"uniqueItems": "duplicate",
-}
+var (
+	parameterOptions = &openapi3filter.Options{MultiError: true, SchemaValidationOptions: parameterSchemaOptions}
+	bodyOptions      = &openapi3filter.Options{MultiError: true, KeepValidatedValue: true, SchemaValidationOptions: bodySchemaOptions}
+)
 
 // invalidRequestHook observes a JSON body that failed validation. route is a key of operationIndex.
 // An error from the hook replaces the 422.
@@ -65,7 +45,7 @@ func validateRequest(operations operationIndex, onInvalidRequest invalidRequestH
 			Request:    c.Request,
 			PathParams: map[string]string{},
 			Route:      operation.route,
-			Options:    validationOptions,
+			Options:    parameterOptions,
 		}
 		for _, parameter := range c.Params {
 			input.PathParams[parameter.Key] = parameter.Value
@@ -101,7 +81,12 @@ func validateJSONBody(c *gin.Context, input *openapi3filter.RequestValidationInp
 	if len(body) > 0 && c.ContentType() != gin.MIMEJSON {
 		return errUnsupportedMediaType
 	}
+	// The JSON decoder would replace each invalid byte, which alters the text without a trace.
+	if !utf8.Valid(body) {
+		return errBodyNotUTF8
+	}
 	c.Request.Body = io.NopCloser(bytes.NewReader(body))
+	input.Options = bodyOptions
 
 	err = openapi3filter.ValidateRequestBody(c.Request.Context(), input, definition)
 	if _, isSchemaError := errors.AsType[*openapi3.SchemaError](err); err != nil && !isSchemaError {
@@ -128,80 +113,9 @@ func validateSchema(schemaName string, value map[string]any) error {
 	if err != nil {
 		return err
 	}
-	schemaError := spec.Components.Schemas[schemaName].Value.VisitJSON(value, openapi3.MultiErrors(), uuidValidation)
+	schemaError := spec.Components.Schemas[schemaName].Value.VisitJSON(value, bodySchemaOptions...)
 	if fields := append(collectFieldErrors(schemaError, nil), findUnstorableText(value, nil)...); len(fields) > 0 {
 		return newFieldsProblem(fields)
 	}
 	return nil
-}
-
-// newFieldsProblem keeps the first error of each field.
-func newFieldsProblem(fields []openapi.FieldError) *problem.Error {
-	slices.SortStableFunc(fields, func(left, right openapi.FieldError) int { return strings.Compare(left.Field, right.Field) })
-	fields = slices.CompactFunc(fields, func(left, right openapi.FieldError) bool { return left.Field == right.Field })
-	return problem.InvalidFields(fields[:min(len(fields), maxFieldErrorCount)])
-}
-
-// collectFieldErrors flattens kin-openapi's error tree. It uses each Reason, because Error() quotes the value.
-func collectFieldErrors(err error, path []string) []openapi.FieldError {
-	switch cause := err.(type) { //nolint:errorlint // Each level of the tree is visited in turn.
-	case nil:
-		return nil
-	case openapi3.MultiError:
-		var fields []openapi.FieldError
-		for _, member := range cause {
-			fields = append(fields, collectFieldErrors(member, path)...)
-		}
-		return fields
-	case *openapi3.SchemaError:
-		if cause.SchemaField == "allOf" {
-			return collectFieldErrors(cause.Origin, slices.Concat(path, cause.JSONPointer()))
-		}
-		return []openapi.FieldError{convertSchemaError(cause, slices.Concat(path, cause.JSONPointer()))}
-	}
-	if wrapped := errors.Unwrap(err); wrapped != nil {
-		return collectFieldErrors(wrapped, path)
-	}
-	if errors.Is(err, openapi3filter.ErrInvalidRequired) {
-		return []openapi.FieldError{newFieldError(path, "required", "value is required")}
-	}
-	return []openapi.FieldError{newFieldError(path, "invalid", "value cannot be parsed")}
-}
-
-func convertSchemaError(cause *openapi3.SchemaError, path []string) openapi.FieldError {
-	if cause.SchemaField == "pattern" && cause.Schema.Pattern == `\S` {
-		return newFieldError(path, "required", "value must not be blank")
-	}
-	if cause.SchemaField == "format" {
-		return newFieldError(path, "invalid", fmt.Sprintf("value must have format %s", cause.Schema.Format))
-	}
-	code, ok := fieldErrorCodesByKeyword[cause.SchemaField]
-	if !ok {
-		code = "invalid"
-	}
-	return newFieldError(path, code, cause.Reason)
-}
-
-// findUnstorableText reports the strings in a decoded JSON value that PostgreSQL rejects.
-func findUnstorableText(value any, path []string) []openapi.FieldError {
-	var fields []openapi.FieldError
-	switch value := value.(type) {
-	case string:
-		if strings.ContainsRune(value, 0) || !utf8.ValidString(value) {
-			fields = append(fields, newFieldError(path, "invalid", "value must be UTF-8 without the NUL character"))
-		}
-	case []any:
-		for index, element := range value {
-			fields = append(fields, findUnstorableText(element, append(path, strconv.Itoa(index)))...)
-		}
-	case map[string]any:
-		for _, key := range slices.Sorted(maps.Keys(value)) {
-			fields = append(fields, findUnstorableText(value[key], append(path, key))...)
-		}
-	}
-	return fields
-}
-
-func newFieldError(path []string, code, message string) openapi.FieldError {
-	return openapi.FieldError{Field: strings.Join(path, "."), Code: code, Message: message}
 }

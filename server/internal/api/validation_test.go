@@ -44,6 +44,69 @@ func TestValidationRejectsNULInABody(t *testing.T) {
 	assert.Equal(t, map[string]string{"address": "invalid"}, actual)
 }
 
+func newSiteBody(name string, value any) map[string]any {
+	body := map[string]any{"id": uuid.New(), "address": "9 Quarry Close", "description": "Foundations", "lat": 43.3, "lon": 5.3, "occurredAt": "2031-03-10T10:00:00Z"}
+	body[name] = value
+	return body
+}
+
+func TestValidationNamesATimeThatCannotBeStored(t *testing.T) {
+	server := apitest.NewServer(t)
+	times := []string{
+		"0000-01-01T00:00:00Z", "0001-01-01T00:00:00Z", "9999-12-31T23:59:59-12:00",
+		"2031-02-30T10:00:00Z", "2016-12-31T23:59:60Z", "2031-03-10T10:00:00+23:59", "2031-03-10T10:00:00",
+	}
+
+	for _, occurredAt := range times {
+		actual := server.Control.Post("/sites", newSiteBody("occurredAt", occurredAt)).GetFieldCodes()
+		assert.Equal(t, map[string]string{"occurredAt": "invalid"}, actual, occurredAt)
+	}
+}
+
+func TestValidationStatesTheRangeOfADate(t *testing.T) {
+	server := apitest.NewServer(t)
+	body := map[string]any{"id": uuid.New(), "propertyId": server.AddProperty().ID, "permitNo": "PC-1", "status": "pending", "issuedOn": "0026-03-18"}
+
+	actual := server.Supervisor.Post("/permits", body).RequireProblem(http.StatusUnprocessableEntity, "invalid_fields")
+
+	assert.Equal(t, "issuedOn: value must be a date as YYYY-MM-DD, from the year 1800 to 9999", *actual.Detail)
+}
+
+func TestValidationRejectsTheNilUUIDInABody(t *testing.T) {
+	server := apitest.NewServer(t)
+	input := openapi.OfficerInput{ID: uuid.Nil, Email: "awa@example.org", FullName: "Awa Diallo", BadgeNo: "S-1", Role: openapi.RoleSworn}
+
+	actual := server.Supervisor.Post("/officers", input).GetFieldCodes()
+
+	assert.Equal(t, map[string]string{"id": "invalid"}, actual)
+}
+
+func TestValidationTreatsUnicodeSpacesAsBlank(t *testing.T) {
+	server := apitest.NewServer(t)
+
+	actual := server.Control.Post("/sites", newSiteBody("description", "\u00a0\u2003")).GetFieldCodes()
+
+	assert.Equal(t, map[string]string{"description": "required"}, actual)
+}
+
+func TestValidationNamesAnIntegerThatDoesNotDecode(t *testing.T) {
+	server := apitest.NewServer(t)
+	body := map[string]any{"revision": 1e30, "parcelRef": "AB-1", "address": "18 Acacia Avenue"}
+
+	actual := server.Supervisor.Put("/properties/"+server.AddProperty().ID.String(), body).GetFieldCodes()
+
+	assert.Equal(t, map[string]string{"revision": "invalid"}, actual)
+}
+
+func TestBodyInAnotherEncodingIsRefused(t *testing.T) {
+	server := apitest.NewServer(t)
+	latin1Body := `{"id": "` + uuid.NewString() + `", "parcelRef": "AB-1", "address": "3 all` + "\xe9" + `e des Pins"}`
+
+	response := server.Supervisor.Send(http.MethodPost, "/properties", "application/json", strings.NewReader(latin1Body))
+
+	response.RequireProblem(http.StatusUnprocessableEntity, "malformed_request")
+}
+
 func TestValidationNamesTheParameterAtFault(t *testing.T) {
 	server := apitest.NewServer(t)
 	expectedByPath := map[string]map[string]string{

@@ -17,12 +17,8 @@ import (
 	"aplomb/server/internal/settingscache"
 )
 
-const (
-	// dueOnTolerance allows for a phone whose time zone rules differ from the server's.
-	dueOnTolerance = 24 * time.Hour
-	// maxYear is the last that RFC 3339 can express. A later dueOn could be stored but never decoded.
-	maxYear = 9999
-)
+// dueOnTolerance allows for a phone whose time zone rules differ from the server's.
+const dueOnTolerance = 24 * time.Hour
 
 // validator refuses what was wrong when the officer issued the document. What changed while the
 // phone was offline only adds a flag to content, because the document may already be on paper.
@@ -152,9 +148,6 @@ func (v validator) validateSummons(applied settingscache.Settings) error {
 	}
 
 	expectedDueOn := ComputeDueOn(applied, v.content.IssuedAt, *v.content.DeadlineDays)
-	if expectedDueOn.Year() > maxYear {
-		return problem.InvalidField("issuedAt", "out_of_range", fmt.Sprintf("issuedAt plus deadlineDays must not pass the year %d", maxYear))
-	}
 	if v.content.DueOn == nil {
 		v.content.DueOn = &expectedDueOn
 	}

@@ -8,6 +8,7 @@ import (
 	"strings"
 	"sync"
 
+	"github.com/golang-jwt/jwt/v5"
 	"github.com/oauth2-proxy/mockoidc"
 )
 
@@ -28,7 +29,7 @@ type Login struct {
 
 // IdentityProvider is an OpenID Connect provider that signs in any email address without a password.
 // Its authorization endpoint shows a login page unless the query has `email`. The optional `subject` defaults
-// to the address, and `emailVerified=false` marks the address as unverified.
+// to the address. `emailVerified=false` marks the address as unverified, and `emailVerified=absent` omits the claim.
 type IdentityProvider struct {
 	provider *mockoidc.MockOIDC
 	logins   []Login
@@ -81,16 +82,30 @@ func (p *IdentityProvider) serveAuthorization(writer http.ResponseWriter, reques
 		}
 		return
 	}
-	user := &mockoidc.MockUser{
-		Subject:       strings.ToLower(query.Get("email")),
-		Email:         query.Get("email"),
-		EmailVerified: query.Get("emailVerified") != "false",
-	}
+	user := &identityUser{MockUser: mockoidc.MockUser{Subject: strings.ToLower(query.Get("email")), Email: query.Get("email")}}
 	if query.Has("subject") {
 		user.Subject = query.Get("subject")
+	}
+	if verification := query.Get("emailVerified"); verification != "absent" {
+		user.isEmailVerified = new(verification != "false")
 	}
 	// A new queue drops the user of an earlier request that mockoidc rejected.
 	p.provider.UserQueue = &mockoidc.UserQueue{}
 	p.provider.QueueUser(user)
 	p.provider.Authorize(writer, request)
+}
+
+// identityUser can send a false email_verified claim, which mockoidc.MockUser omits.
+type identityUser struct {
+	mockoidc.MockUser
+	isEmailVerified *bool
+}
+
+// Claims implements mockoidc.User.
+func (u *identityUser) Claims(_ []string, claims *mockoidc.IDTokenClaims) (jwt.Claims, error) {
+	return struct {
+		*mockoidc.IDTokenClaims
+		Email         string `json:"email"`
+		EmailVerified *bool  `json:"email_verified,omitempty"`
+	}{claims, u.Email, u.isEmailVerified}, nil
 }

@@ -67,6 +67,33 @@ func TestUnverifiedEmailMatchesNoInvitation(t *testing.T) {
 	assert.Equal(t, buildErrorQuery("no_officer_profile"), actual)
 }
 
+func TestAbsentVerificationClaimDoesNotMatchByDefault(t *testing.T) {
+	server := apitest.NewServer(t)
+	inviteOfficer(server)
+
+	actual := server.Authorize(url.Values{"email": {invitedEmail}, "emailVerified": {"absent"}})
+
+	assert.Equal(t, buildErrorQuery("no_officer_profile"), actual)
+}
+
+func TestAssumedVerificationMatchesWithoutTheClaim(t *testing.T) {
+	server := apitest.NewServerWith(t, map[string]string{"OIDC_ASSUME_EMAIL_VERIFIED": "true"})
+	inviteOfficer(server)
+
+	actual := server.Authorize(url.Values{"email": {invitedEmail}, "emailVerified": {"absent"}})
+
+	assert.NotEmpty(t, actual.Get("code"))
+}
+
+func TestAssumedVerificationDoesNotOverrideAFalseClaim(t *testing.T) {
+	server := apitest.NewServerWith(t, map[string]string{"OIDC_ASSUME_EMAIL_VERIFIED": "true"})
+	inviteOfficer(server)
+
+	actual := server.Authorize(url.Values{"email": {invitedEmail}, "emailVerified": {"false"}})
+
+	assert.Equal(t, buildErrorQuery("no_officer_profile"), actual)
+}
+
 func TestReassignedEmailDoesNotMatchABoundOfficer(t *testing.T) {
 	server := apitest.NewServer(t)
 

@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"aplomb/server/internal/audit"
 	"aplomb/server/internal/changefeed"
 	"aplomb/server/internal/geocode"
 	"aplomb/server/internal/openapi"
@@ -63,7 +64,26 @@ func SeedRegister(tx *gorm.DB, officerIDs []uuid.UUID, now time.Time) error {
 	for index, row := range rows.properties {
 		ids[index] = row.ID
 	}
-	return changefeed.Record(tx, changefeed.Property, ids...)
+	if err := changefeed.Record(tx, changefeed.Property, ids...); err != nil {
+		return err
+	}
+	return auditRegister(tx, ids, rows.permits, now)
+}
+
+// auditRegister records the rows as an import, so that `aplomb verify-audit` passes on a dev database.
+func auditRegister(tx *gorm.DB, propertyIDs []uuid.UUID, permits []property.Permit, now time.Time) error {
+	permitIDs := make([]uuid.UUID, len(permits))
+	for index, row := range permits {
+		permitIDs[index] = row.ID
+	}
+	entry := audit.Entry{
+		ChainID: audit.OrganisationChainID, EntityType: "import", EntityID: uuid.NewString(), Action: "imported", At: now,
+		Details: map[string]any{"fileName": "port-lumiere.csv"},
+	}
+	if err := entry.AddRevisionHash(tx, audit.Permits, permitIDs...); err != nil {
+		return err
+	}
+	return audit.AppendEdit(tx, entry, audit.Properties, propertyIDs...)
 }
 
 func buildRegister(streets []geocode.Street, officerIDs []uuid.UUID, now time.Time) register {

@@ -179,7 +179,7 @@ func recordChange(tx *gorm.DB, actor officer.Actor, row officer.Officer, action 
 	}
 	entry := actor.NewAuditEntry("officer", row.ID.String(), action, row.UpdatedAt)
 	entry.Details = map[string]any{"fullName": row.FullName, "role": row.Role, "revision": row.Revision}
-	return officer.AppendAuditEntry(tx, entry, row.ToProfile())
+	return audit.AppendEdit(tx, entry, audit.Officers, row.ID)
 }
 
 func getEditAction(stored, edited officer.Officer) string {

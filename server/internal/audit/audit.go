@@ -31,8 +31,10 @@ type Entry struct {
 	Device   *openapi.Device   `json:"device,omitempty"`
 	Position *openapi.Position `json:"position,omitempty"`
 	// ContentHash is the SHA-256 of the record as the action left it.
-	ContentHash string         `json:"contentHash,omitempty"`
-	Details     map[string]any `json:"details,omitempty"`
+	ContentHash string `json:"contentHash,omitempty"`
+	// RevisionHashes holds, by the name of an EditableTable, the SHA-256 of the rows that the action wrote.
+	RevisionHashes map[string]string `json:"revisionHashes,omitempty"`
+	Details        map[string]any    `json:"details,omitempty"`
 }
 
 // LinkedEntry is an Entry as stored in audit_entries.content.

@@ -35,7 +35,7 @@ func bindOfficer(tx *gorm.DB, person identity, now time.Time) (officer.Officer, 
 	}
 	result := tx.Model(&officer.Officer{}).
 		Where("email = ? AND active AND auth_issuer IS DISTINCT FROM ?", officer.NormalizeEmail(person.email), person.issuer).
-		Updates(officer.Officer{AuthIssuer: &person.issuer, AuthSubject: &person.subject})
+		Updates(map[string]any{"auth_issuer": person.issuer, "auth_subject": person.subject, "revision": gorm.Expr("revision + 1"), "updated_at": now})
 	if result.Error != nil {
 		return officer.Officer{}, result.Error
 	}
@@ -45,6 +45,6 @@ func bindOfficer(tx *gorm.DB, person identity, now time.Time) (officer.Officer, 
 		return account, err
 	}
 	entry := account.ToActor().NewAuditEntry("officer", account.ID.String(), "identityBound", now)
-	entry.Details = map[string]any{"issuer": person.issuer, "subject": person.subject}
-	return account, audit.Append(tx, entry)
+	entry.Details = map[string]any{"issuer": person.issuer, "subject": person.subject, "revision": account.Revision}
+	return account, audit.AppendEdit(tx, entry, audit.Officers, account.ID)
 }

@@ -14,6 +14,7 @@ import (
 	"aplomb/server/internal/document"
 	"aplomb/server/internal/officer"
 	"aplomb/server/internal/openapi"
+	"aplomb/server/internal/property"
 	"aplomb/server/internal/record"
 )
 
@@ -81,21 +82,20 @@ func insertEvent(tx *gorm.DB, actor officer.Actor, propertyCase record.Case, eve
 	case event.SignatureRequestID != nil:
 		return changefeed.Record(tx, changefeed.SignatureRequest, *event.SignatureRequestID)
 	case event.ProgressPct != nil:
-		return updateProgress(tx, propertyCase, event.CaseEvent)
+		return updateProgress(tx, actor, propertyCase, event.CaseEvent)
 	}
 	return nil
 }
 
 // updateProgress keeps the latest observation. A visit dated after its receipt counts from its
 // receipt, or a phone with a fast clock would mask the visits that follow.
-func updateProgress(tx *gorm.DB, propertyCase record.Case, visit openapi.CaseEvent) error {
+func updateProgress(tx *gorm.DB, actor officer.Actor, propertyCase record.Case, visit openapi.CaseEvent) error {
 	observedAt := visit.OccurredAt
 	if observedAt.After(visit.ReceivedAt) {
 		observedAt = visit.ReceivedAt
 	}
-	return propertyCase.UpdateProperties(tx).
-		Where("progress_observed_at IS NULL OR progress_observed_at <= ?", observedAt).
-		Updates(map[string]any{"progress_pct": *visit.ProgressPct, "progress_observed_at": observedAt}).Error
+	observation := property.Observation{ProgressPct: *visit.ProgressPct, ObservedAt: observedAt}
+	return property.ApplyObservation(tx, actor, observation, visit.ReceivedAt, propertyCase...)
 }
 
 // ListForCase returns every event of propertyCase, oldest first.

@@ -123,12 +123,8 @@ func (importer Importer) applyOnce(ctx context.Context, request Request) (Result
 			if err := audit.LockChains(tx, audit.OrganisationChainID); err != nil {
 				return err
 			}
-			now := importer.Now()
-			digest, err := changes.save(tx, now, reportPhase(openapi.ImportPhaseSaving, savingStartPercent, 95))
-			if err != nil {
-				return err
-			}
-			if err := audit.Append(tx, newAuditEntry(request, result.Report, digest, now)); err != nil {
+			entry := newAuditEntry(request, result.Report, importer.Now())
+			if err := changes.save(tx, entry, reportPhase(openapi.ImportPhaseSaving, savingStartPercent, 95)); err != nil {
 				return err
 			}
 		}
@@ -179,7 +175,7 @@ func (importer Importer) locateProperties(ctx context.Context, plan *plan, onPro
 	return nil
 }
 
-func newAuditEntry(request Request, report openapi.ImportReport, changesDigest string, now time.Time) audit.Entry {
+func newAuditEntry(request Request, report openapi.ImportReport, now time.Time) audit.Entry {
 	return audit.Entry{
 		ChainID:    audit.OrganisationChainID,
 		EntityType: "import",
@@ -191,7 +187,6 @@ func newAuditEntry(request Request, report openapi.ImportReport, changesDigest s
 		Details: map[string]any{
 			"fileName":         request.FileName,
 			"fileSha256":       audit.HashBytes(request.Data),
-			"changesSha256":    changesDigest,
 			"properties":       report.Properties,
 			"permits":          report.Permits,
 			"rejectedRowCount": report.RejectedRowCount,

@@ -1,16 +1,14 @@
 package importer
 
 import (
-	"crypto/sha256"
-	"encoding/hex"
 	"encoding/json"
-	"hash"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"aplomb/server/internal/audit"
 	"aplomb/server/internal/changefeed"
 	"aplomb/server/internal/database"
 	"aplomb/server/internal/openapi"
@@ -38,6 +36,8 @@ const (
 			zone = coalesce(change.zone, properties.zone),
 			surface_m2 = coalesce(change."surfaceM2", surface_m2),
 			progress_pct = coalesce(change."progressPct", progress_pct),
+			progress_observed_at = CASE WHEN coalesce(change."progressPct", progress_pct) IS DISTINCT FROM progress_pct
+				THEN @now ELSE progress_observed_at END,
 			owner_name = coalesce(change."ownerName", owner_name),
 			owner_phone = coalesce(change."ownerPhone", owner_phone),
 			developer_name = coalesce(change."developerName", developer_name),
@@ -86,6 +86,8 @@ type changeSet struct {
 	newProperties, updatedProperties, newPermits, updatedPermits []any
 	// propertyIDs lists the properties that phones have to download again.
 	propertyIDs []uuid.UUID
+	// savedPropertyIDs and savedPermitIDs list the rows that get a new revision.
+	savedPropertyIDs, savedPermitIDs []uuid.UUID
 }
 
 func (plan *plan) listChanges() changeSet {
@@ -94,29 +96,34 @@ func (plan *plan) listChanges() changeSet {
 	for _, planned := range plan.permits {
 		if planned.stored == nil {
 			changes.newPermits = append(changes.newPermits, permitChange{planned.id, 0, planned.propertyID, &planned.fields})
-			isChanged[planned.propertyID] = true
 		} else if planned.isUpdated() {
 			changes.updatedPermits = append(changes.updatedPermits, permitChange{planned.id, planned.stored.Revision, planned.propertyID, &planned.fields})
-			isChanged[planned.propertyID] = true
+		} else {
+			continue
 		}
+		isChanged[planned.propertyID] = true
+		changes.savedPermitIDs = append(changes.savedPermitIDs, planned.id)
 	}
 	for _, planned := range plan.properties {
 		if planned.stored == nil {
 			changes.newProperties = append(changes.newProperties, propertyChange{planned.id, 0, &planned.fields})
 		} else if planned.isUpdated() {
 			changes.updatedProperties = append(changes.updatedProperties, propertyChange{planned.id, planned.stored.Revision, &planned.fields})
-		} else if !isChanged[planned.id] {
-			continue
 		}
-		changes.propertyIDs = append(changes.propertyIDs, planned.id)
+		isSaved := planned.stored == nil || planned.isUpdated()
+		if isSaved {
+			changes.savedPropertyIDs = append(changes.savedPropertyIDs, planned.id)
+		}
+		if isSaved || isChanged[planned.id] {
+			changes.propertyIDs = append(changes.propertyIDs, planned.id)
+		}
 	}
 	return changes
 }
 
-// save writes the changes and returns their SHA-256. It returns errRegisterChanged when a record
+// save writes the changes and appends entry with their hashes. It returns errRegisterChanged when a record
 // has been created or edited since the plan read the register.
-func (changes changeSet) save(tx *gorm.DB, now time.Time, onProgress func(fraction float64)) (string, error) {
-	digest := sha256.New()
+func (changes changeSet) save(tx *gorm.DB, entry audit.Entry, onProgress func(fraction float64)) error {
 	savedCount := 0
 	totalCount := len(changes.newProperties) + len(changes.updatedProperties) + len(changes.newPermits) + len(changes.updatedPermits)
 	// Updates go last, since they lock rows that an officer's document may be waiting for.
@@ -130,22 +137,27 @@ func (changes changeSet) save(tx *gorm.DB, now time.Time, onProgress func(fracti
 		{updatePermits, changes.updatedPermits},
 	} {
 		for batch := range slices.Chunk(step.changes, saveBatchSize) {
-			if err := saveBatch(tx, step.statement, batch, now, digest); err != nil {
-				return "", err
+			if err := saveBatch(tx, step.statement, batch, entry.At); err != nil {
+				return err
 			}
 			savedCount += len(batch)
 			onProgress(float64(savedCount) / float64(totalCount))
 		}
 	}
-	return hex.EncodeToString(digest.Sum(nil)), changefeed.Record(tx, changefeed.Property, changes.propertyIDs...)
+	if err := entry.AddRevisionHash(tx, audit.Permits, changes.savedPermitIDs...); err != nil {
+		return err
+	}
+	if err := audit.AppendEdit(tx, entry, audit.Properties, changes.savedPropertyIDs...); err != nil {
+		return err
+	}
+	return changefeed.Record(tx, changefeed.Property, changes.propertyIDs...)
 }
 
-func saveBatch(tx *gorm.DB, statement string, batch []any, now time.Time, digest hash.Hash) error {
+func saveBatch(tx *gorm.DB, statement string, batch []any, now time.Time) error {
 	encoded, err := json.Marshal(batch)
 	if err != nil {
 		return err
 	}
-	digest.Write(encoded)
 	result := tx.Exec(statement, map[string]any{"changes": string(encoded), "now": now})
 	if database.IsUniqueViolation(result.Error, "properties_parcel_ref_unique") ||
 		database.IsUniqueViolation(result.Error, "permits_permit_no_unique") ||

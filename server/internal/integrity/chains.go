@@ -41,21 +41,22 @@ func (v *verifier) verifyChains() error {
 	})
 }
 
+func describeEntry(chainID string, sequence int64) string {
+	return fmt.Sprintf("audit entry %d of chain %s", sequence, chainID)
+}
+
 func verifyLink(previous, current link) error {
-	describeEntry := func(sequence int64) string {
-		return fmt.Sprintf("audit entry %d of chain %s", sequence, current.ChainID)
-	}
 	switch {
 	case current.Sequence != previous.Sequence+1:
-		return newViolation(describeEntry(previous.Sequence+1), "the entry is missing")
+		return newViolation(describeEntry(current.ChainID, previous.Sequence+1), "the entry is missing")
 	case audit.HashBytes([]byte(current.Content)) != current.Hash:
-		return newViolation(describeEntry(current.Sequence), "the content does not match the entry's hash")
+		return newViolation(describeEntry(current.ChainID, current.Sequence), "the content does not match the entry's hash")
 	case current.PreviousHash != previous.Hash:
-		return newViolation(describeEntry(current.Sequence), "previousHash is %s, but the previous entry has hash %s", current.PreviousHash, previous.Hash)
+		return newViolation(describeEntry(current.ChainID, current.Sequence), "previousHash is %s, but the previous entry has hash %s", current.PreviousHash, previous.Hash)
 	case current.IsLast && current.Sequence < current.EntryCount:
-		return newViolation(describeEntry(current.Sequence+1), "the entry is missing")
+		return newViolation(describeEntry(current.ChainID, current.Sequence+1), "the entry is missing")
 	case current.IsLast && current.Hash != current.HeadHash:
-		return newViolation(describeEntry(current.Sequence), "the entry is the last, but the chain's head has hash %q", current.HeadHash)
+		return newViolation(describeEntry(current.ChainID, current.Sequence), "the entry is the last, but the chain's head has hash %q", current.HeadHash)
 	}
 	return nil
 }

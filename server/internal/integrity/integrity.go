@@ -1,5 +1,5 @@
 // Package integrity checks that the records, their audit chains and their files still agree.
-// It hashes in Go, so that a function replaced in the database cannot vouch for altered data.
+// It hashes without the migrations' functions, so that a replaced one cannot hide altered data.
 package integrity
 
 import (
@@ -45,7 +45,10 @@ func Verify(ctx context.Context, db *gorm.DB, store *objectstore.Store) (Report,
 	var v verifier
 	err := record.ReadSnapshot(db.WithContext(ctx), func(tx *gorm.DB) error {
 		v.tx = tx
-		for _, check := range []func() error{v.verifyChains, v.verifyRecords, v.verifyNumbers, v.verifyDerivedStates} {
+		checks := []func() error{
+			v.verifyChains, v.verifyRecords, v.verifySettings, v.verifyRevisions, v.verifyNumbers, v.verifyDerivedStates, v.verifyWorkStopped,
+		}
+		for _, check := range checks {
 			if err := check(); err != nil {
 				return err
 			}

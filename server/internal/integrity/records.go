@@ -58,15 +58,19 @@ func (v *verifier) verifyRecords() error {
 				FROM audit_entries WHERE entity_type = ? AND ? IN (action, '')
 			) AS entry USING (id)
 			WHERE coalesce(stored.content, stored.hash, entry.hash) IS NOT NULL`, value.table.EntityType, value.action)
-		err := forEachRow(query, func(row auditedRow) error {
-			v.report.RecordCount++
-			return row.verify(value.name + " " + row.Label)
-		})
-		if err != nil {
+		if err := v.verifyAuditedRows(value.name, query); err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+// verifyAuditedRows checks each auditedRow that query selects. name is what a violation calls the row.
+func (v *verifier) verifyAuditedRows(name string, query *gorm.DB) error {
+	return forEachRow(query, func(row auditedRow) error {
+		v.report.RecordCount++
+		return row.verify(name + " " + row.Label)
+	})
 }
 
 func (r auditedRow) verify(subject string) error {

@@ -4,7 +4,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"aplomb/server/internal/audit"
 )
@@ -26,12 +25,4 @@ func (a Actor) NewAuditEntry(entityType, entityID, action string, at time.Time) 
 func (a Actor) HashRequest(input any) ([]byte, error) {
 	hash, err := audit.HashJSON([]any{a.ID, input})
 	return []byte(hash), err
-}
-
-// AppendAuditEntry appends entry with the hash of record, which is the entity as the action left it.
-func AppendAuditEntry(tx *gorm.DB, entry audit.Entry, record any) (err error) {
-	if entry.ContentHash, err = audit.HashJSON(record); err != nil {
-		return err
-	}
-	return audit.Append(tx, entry)
 }

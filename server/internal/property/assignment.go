@@ -113,7 +113,7 @@ func (s *Service) writeAssignments(ctx context.Context, actor officer.Actor, bui
 		}
 		entry := actor.NewAuditEntry("assignment", edit.officerID.String(), edit.auditAction, now)
 		entry.Details = map[string]any{"request": edit.details, "propertyCount": len(ids)}
-		return len(ids), officer.AppendAuditEntry(tx, entry, ids)
+		return len(ids), audit.AppendEdit(tx, entry, audit.Properties, ids...)
 	})
 }
 

@@ -158,5 +158,5 @@ func recordPermitChange(tx *gorm.DB, actor officer.Actor, row Permit, action str
 	entry := actor.NewAuditEntry("permit", row.ID.String(), action, row.UpdatedAt)
 	entry.ChainID = row.PropertyID
 	entry.Details = map[string]any{"permitNo": row.PermitNo, "status": row.Status, "revision": row.Revision}
-	return officer.AppendAuditEntry(tx, entry, row.ToAPI())
+	return audit.AppendEdit(tx, entry, audit.Permits, row.ID)
 }

@@ -19,11 +19,7 @@ import (
 	"aplomb/server/internal/problem"
 )
 
-var (
-	errMerged = problem.New(http.StatusConflict, "property_merged", "the site has been merged into another property")
-	// A property's ID is also the ID of its audit chain, and the nil UUID is the organisation's.
-	errNilID = problem.InvalidField("id", "invalid", "value must not be the nil UUID")
-)
+var errMerged = problem.New(http.StatusConflict, "property_merged", "the site has been merged into another property")
 
 // Service holds the operations on the register.
 type Service struct {
@@ -98,23 +94,15 @@ func (s *Service) UpdateProperty(ctx context.Context, actor officer.Actor, id uu
 			return problem.ErrStaleRevision
 		}
 
-		edited.Revision++
-		edited.UpdatedAt = now
-		if err := updateRow(tx, &edited); err != nil {
-			return err
-		}
 		if stored.Registration == openapi.RegistrationReported {
-			return recordChange(tx, edited, newAuditEntry(actor, edited, "confirmed"))
+			return saveEdit(tx, actor, edited, "confirmed", now)
 		}
-		return recordChange(tx, edited, newAuditEntry(actor, edited, "updated"))
+		return saveEdit(tx, actor, edited, "updated", now)
 	})
 }
 
 // writeProperty runs write under the chain lock of the property id, and returns the property as write left it.
 func (s *Service) writeProperty(ctx context.Context, id uuid.UUID, write func(tx *gorm.DB) error) (openapi.Property, error) {
-	if id == uuid.Nil {
-		return openapi.Property{}, errNilID
-	}
 	result, err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) (openapi.Property, error) {
 		if err := audit.LockChains(tx, id); err != nil {
 			return openapi.Property{}, err
@@ -185,6 +173,16 @@ func updateRow(tx *gorm.DB, row any) error {
 	return tx.Select("*").Omit("id").Updates(row).Error
 }
 
+// saveEdit stores row as its next revision.
+func saveEdit(tx *gorm.DB, actor officer.Actor, row Property, action string, now time.Time) error {
+	row.Revision++
+	row.UpdatedAt = now
+	if err := updateRow(tx, &row); err != nil {
+		return err
+	}
+	return recordChange(tx, row, newAuditEntry(actor, row, action))
+}
+
 func newAuditEntry(actor officer.Actor, row Property, action string) audit.Entry {
 	entry := actor.NewAuditEntry("property", row.ID.String(), action, row.UpdatedAt)
 	entry.ChainID = row.ID
@@ -196,5 +194,5 @@ func recordChange(tx *gorm.DB, row Property, entry audit.Entry) error {
 	if err := changefeed.Record(tx, changefeed.Property, row.ID); err != nil {
 		return err
 	}
-	return officer.AppendAuditEntry(tx, entry, row.toAPI(nil))
+	return audit.AppendEdit(tx, entry, audit.Properties, row.ID)
 }

@@ -1,6 +1,7 @@
 package property
 
 import (
+	"cmp"
 	"context"
 	"net/http"
 	"strings"
@@ -10,7 +11,6 @@ import (
 	"gorm.io/gorm"
 
 	"aplomb/server/internal/audit"
-	"aplomb/server/internal/changefeed"
 	"aplomb/server/internal/database"
 	"aplomb/server/internal/officer"
 	"aplomb/server/internal/openapi"
@@ -108,7 +108,6 @@ func mergeRows(tx *gorm.DB, actor officer.Actor, siteID, targetID uuid.UUID, now
 	for _, row := range append(mergedSites, site) {
 		row.Registration, row.MergedIntoID = openapi.RegistrationMerged, &targetID
 		row.Revision++
-		row.HistoryRevision++
 		row.UpdatedAt = now
 		if err := updateRow(tx, &row); err != nil {
 			return err
@@ -120,11 +119,7 @@ func mergeRows(tx *gorm.DB, actor officer.Actor, siteID, targetID uuid.UUID, now
 		}
 	}
 
-	inheritCaseState(&target, site)
-	if err := updateRow(tx, &target); err != nil {
-		return err
-	}
-	if err := changefeed.Record(tx, changefeed.Property, targetID); err != nil {
+	if err := combineCaseState(tx, actor, site, target, now); err != nil {
 		return err
 	}
 	entry := actor.NewAuditEntry("property", targetID.String(), "mergeReceived", now)
@@ -133,14 +128,24 @@ func mergeRows(tx *gorm.DB, actor officer.Actor, siteID, targetID uuid.UUID, now
 	return audit.Append(tx, entry)
 }
 
-// inheritCaseState updates the columns of target that are derived from its case history.
-func inheritCaseState(target *Property, site Property) {
-	target.HistoryRevision++
-	target.WorkStopped = target.WorkStopped || site.WorkStopped
-	if target.CoverPhotoID == nil {
-		target.CoverPhotoID = site.CoverPhotoID
+// combineCaseState updates the columns that derive from the case history, which now includes that of site.
+func combineCaseState(tx *gorm.DB, actor officer.Actor, site, target Property, now time.Time) error {
+	caseIDs, err := ListCaseIDs(tx, target.ID)
+	if err != nil {
+		return err
 	}
-	if site.ProgressObservedAt != nil && (target.ProgressObservedAt == nil || site.ProgressObservedAt.After(*target.ProgressObservedAt)) {
-		target.ProgressPct, target.ProgressObservedAt = site.ProgressPct, site.ProgressObservedAt
+	err = tx.Model(&Property{}).Where("id IN ?", caseIDs).Updates(map[string]any{
+		"work_stopped":   target.WorkStopped || site.WorkStopped,
+		"cover_photo_id": cmp.Or(target.CoverPhotoID, site.CoverPhotoID),
+	}).Error
+	if err != nil {
+		return err
 	}
+	if site.ProgressPct != nil && site.ProgressObservedAt != nil {
+		observation := Observation{ProgressPct: *site.ProgressPct, ObservedAt: *site.ProgressObservedAt}
+		if err := ApplyObservation(tx, actor, observation, now, target.ID); err != nil {
+			return err
+		}
+	}
+	return IncrementHistoryRevision(tx, caseIDs...)
 }

@@ -69,7 +69,10 @@ func (s *Service) UpdateSettings(ctx context.Context, actor officer.Actor, input
 			return input, err
 		}
 		entry := actor.NewAuditEntry("settings", strconv.Itoa(row.Revision), "updated", s.now())
-		return edited, officer.AppendAuditEntry(tx, entry, edited)
+		if err := tx.Raw("SELECT hash_content(content) FROM settings_revisions WHERE id = ?", row.ID).Scan(&entry.ContentHash).Error; err != nil {
+			return input, err
+		}
+		return edited, audit.Append(tx, entry)
 	})
 }
 

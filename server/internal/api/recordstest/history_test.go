@@ -25,7 +25,7 @@ func TestEachRecordChangesTheHistoryRevisionButNotThePropertyRevision(t *testing
 	writes := []func(){
 		func() { f.issueStoppage() },
 		func() { f.addPhoto(newPhoto(1)) },
-		func() { f.recordEvent("/visits", fields{"progressPct": 70}) },
+		func() { f.recordEvent("/visits", fields{"note": "Roof frame in place."}) },
 		func() { f.review(report.ID, "accepted") },
 	}
 

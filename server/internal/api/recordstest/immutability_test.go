@@ -14,6 +14,7 @@ import (
 
 // fillCase writes at least one record of each kind, and returns a printed warning with its photo.
 func (f fixture) fillCase() (openapi.Document, openapi.Photo) {
+	f.AuditInsertedRows()
 	photo := newPhoto(1)
 	warning := f.issueWarning(listPhotos(photo))
 	stored := f.addPhoto(photo, newOwner("summons", warning.ID))

@@ -28,6 +28,7 @@ func (f fixture) replaceObject(key string, data []byte) {
 }
 
 func (f fixture) verifyIntegrity() integrity.Report {
+	f.AuditInsertedRows()
 	report, err := integrity.Verify(context.Background(), f.DB, f.App.Store)
 	require.NoError(f.t, err)
 	return report
@@ -46,7 +47,7 @@ func TestVerificationPassesOnUntouchedRecords(t *testing.T) {
 
 	actual := f.verifyIntegrity()
 
-	assert.Equal(t, integrity.Report{ChainCount: 2, EntryCount: f.CountRows("audit_entries"), RecordCount: 20, FileCount: 4}, actual)
+	assert.Equal(t, integrity.Report{ChainCount: 3, EntryCount: f.CountRows("audit_entries"), RecordCount: 26, FileCount: 4}, actual)
 }
 
 func TestVerificationNamesWhatWasChangedInTheDatabase(t *testing.T) {
@@ -76,6 +77,8 @@ func TestVerificationNamesWhatWasChangedInTheDatabase(t *testing.T) {
 			`^audit entry 3 of chain .*does not match`},
 		{"rehashed audit entry", "audit_entries", "UPDATE audit_entries SET content = content - 'officerId', hash = hash_content(content - 'officerId') WHERE action = 'printed'",
 			`^audit entry 4 of chain .*previousHash`},
+		{"false stoppage", "properties", "UPDATE properties SET work_stopped = true",
+			`^property .*work_stopped`},
 		{"skipped number", "document_counters", "UPDATE document_counters SET last_sequence = last_sequence + 1 WHERE prefix = 'WRN'",
 			`^number WRN-2031-00006: no document`},
 		{"rewound counter", "document_counters", "UPDATE document_counters SET last_sequence = 4 WHERE prefix = 'WRN'",
@@ -92,6 +95,20 @@ func TestVerificationNamesWhatWasChangedInTheDatabase(t *testing.T) {
 			assert.Regexp(t, testCase.expected, f.requireViolation().Error())
 		})
 	}
+}
+
+func TestVerificationNamesALastDocumentRemovedWithItsAuditEntry(t *testing.T) {
+	f := newFixture(t)
+	f.AuditInsertedRows()
+	f.issueWarning()
+	f.issueWarning()
+
+	f.executeWithoutTriggers("documents", "DELETE FROM documents WHERE number = 'WRN-2031-00002'")
+	f.executeWithoutTriggers("audit_chains", `UPDATE audit_chains SET entry_count = 1, head_hash = hash
+		FROM audit_entries WHERE chain_id = audit_chains.id AND content #>> '{details,number}' = 'WRN-2031-00001'`)
+	f.executeWithoutTriggers("audit_entries", "DELETE FROM audit_entries WHERE content #>> '{details,number}' = 'WRN-2031-00002'")
+
+	assert.Equal(t, "number WRN-2031-00002", f.requireViolation().Subject)
 }
 
 func TestVerificationNamesAReplacedPhoto(t *testing.T) {

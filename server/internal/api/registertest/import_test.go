@@ -298,3 +298,15 @@ func TestRejectedRowsKeepTheirCellsAndGainTheirCause(t *testing.T) {
 
 	assert.Equal(t, "\uFEFFLigne source,Cause du rejet,parcel,address,note\r\n3,address : la valeur est manquante,007,,'=1+1\r\n", string(actual))
 }
+
+func TestLateVisitDoesNotOverwriteImportedProgress(t *testing.T) {
+	f := newFixture(t)
+	f.importLines("parcel,address,progress", "A-1,1 Elm Street,10")
+	f.Clock.Advance(day)
+	f.importLines("parcel,address,progress", "A-1,1 Elm Street,60")
+
+	visit := fields{"id": uuid.New(), "propertyId": f.getOnlyProperty().ID, "occurredAt": startTime.Add(day / 2), "progressPct": 20}
+	f.Control.Post("/visits", visit).RequireStatus(http.StatusCreated)
+
+	assert.Equal(t, 60, *f.getOnlyProperty().ProgressPct)
+}

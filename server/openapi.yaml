@@ -2242,6 +2242,7 @@ components:
         - point_unreadable
         - point_distant
         - value_conflict
+        - parcel_repeated
     ImportProblem:
       type: object
       required: [row, code, column, value, rejectsRow]

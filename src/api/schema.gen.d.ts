@@ -1908,7 +1908,7 @@ export interface components {
             readings?: components["schemas"]["ImportReading"][];
         };
         /** @enum {string} */
-        ImportProblemCode: "value_missing" | "value_too_long" | "identifier_rounded" | "too_many_cells" | "parcel_unknown" | "date_unreadable" | "expiry_before_issue" | "permit_repeated" | "permit_not_removed" | "number_unreadable" | "number_ambiguous" | "number_out_of_range" | "point_unreadable" | "point_distant" | "value_conflict";
+        ImportProblemCode: "value_missing" | "value_too_long" | "identifier_rounded" | "too_many_cells" | "parcel_unknown" | "date_unreadable" | "expiry_before_issue" | "permit_repeated" | "permit_not_removed" | "number_unreadable" | "number_ambiguous" | "number_out_of_range" | "point_unreadable" | "point_distant" | "value_conflict" | "parcel_repeated";
         ImportProblem: {
             /** @description The row number that a spreadsheet shows. */
             row: number;

@@ -54,8 +54,7 @@ func planFile(data []byte, mapping openapi.ImportMapping, loadStored func([]reco
 		return nil, err
 	}
 	findings := newFindings(file)
-	records := parseRecords(findings, statusValues)
-	stored, err := loadStored(records)
+	records, stored, err := separateSites(findings, parseRecords(findings, statusValues), loadStored)
 	if err != nil {
 		return nil, err
 	}

@@ -159,9 +159,15 @@ func TestRowsOfOneParcelGiveOnePropertyWithEachPermit(t *testing.T) {
 }
 
 func TestLaterRowThatContradictsItsParcelIsReported(t *testing.T) {
-	actual := planLines(t, openapi.ImportMapping{}, "parcel;address", "A-10;Mill 1", "A-10;Quay 2")
+	actual := planLines(t, openapi.ImportMapping{}, "parcel;address", "A-10;Mill 1", "A-10;Mill 3")
 
 	assert.Equal(t, []string{"row 3, address: value_conflict"}, listProblems(actual))
+}
+
+func TestAddressWithoutAStreetDoesNotJoinTwoStreets(t *testing.T) {
+	actual := planLines(t, openapi.ImportMapping{}, "parcel;address", "A-10;Albi", "A-10;Mill 1 Albi", "A-10;Quay 2 Albi")
+
+	assert.Equal(t, 2, actual.Properties.Created)
 }
 
 func TestDistantPointIsLeftOutUnlessTheMappingKeepsIt(t *testing.T) {

@@ -20,6 +20,7 @@ var problemTexts = map[openapi.ImportProblemCode]struct{ en, fr string }{
 	openapi.ImportProblemCodeIdentifierRounded: {"a spreadsheet has rounded this identifier", "un tableur a arrondi cet identifiant"},
 	openapi.ImportProblemCodeTooManyCells:      {"the row has more cells than the header", "la ligne a plus de cellules que l’en-tête"},
 	openapi.ImportProblemCodeParcelUnknown:     {"the parcel is not in the register, and no address is given", "la parcelle n’est pas au registre, et aucune adresse n’est donnée"},
+	openapi.ImportProblemCodeParcelRepeated:    {"a site on another street has this reference, so the address is added to it", "un terrain d’une autre rue porte cette référence, à laquelle l’adresse est donc ajoutée"},
 	openapi.ImportProblemCodeDateUnreadable:    {"the date is unreadable", "la date est illisible"},
 	openapi.ImportProblemCodeExpiryBeforeIssue: {"the permit expires before its issue date", "le permis expire avant sa délivrance"},
 	openapi.ImportProblemCodePermitRepeated:    {"an earlier row gives this permit other details", "une ligne précédente décrit ce permis autrement"},

@@ -41,6 +41,21 @@ test('Home with the demo town', async ({ app, capture, server }) => {
   await capture('home/location-denied');
 });
 
+test('Home while the register downloads', async ({ app, capture, page }) => {
+  // Only the first page, of 100 items, is answered.
+  await page.route('**/changes*', route => {
+    const url = new URL(route.request().url());
+    url.searchParams.set('limit', '100');
+    return url.searchParams.has('cursor')
+      ? undefined
+      : route.continue({ url: url.href });
+  });
+  await app.chooseLogin('sworn');
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await expect(app.getButton(/^18 Acacia Avenue/)).toBeVisible();
+  await capture('home/downloading');
+});
+
 test.describe('with an empty register', () => {
   test.use({ seed: 'logins' });
 

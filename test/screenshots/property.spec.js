@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createSiteInput } from '../fixtures/records';
 import { expect, test } from '../harness';
 
 test('Property detail', async ({ app, capture, server }) => {
@@ -53,4 +54,26 @@ test('Property form', async ({ app, capture, server }) => {
   await capture('property/form-offline');
   await app.press(app.t('actions.save'));
   await capture('property/form-failure');
+});
+
+test('a site that is merged while it is open', async ({
+  app,
+  capture,
+  server,
+}) => {
+  const site = await server.request('control', 'POST', '/sites', {
+    ...createSiteInput(),
+    id: randomUUID(),
+    occurredAt: new Date().toISOString(),
+  });
+  const target = await server.findProperty('AB-0412');
+  await app.signIn('control');
+  await app.openProperty(site.address);
+  await app.setDevice({ isAirplaneMode: true });
+  await server.request('supervisor', 'POST', `/properties/${site.id}/merge`, {
+    mergedIntoId: target.id,
+  });
+  await app.setDevice({ isAirplaneMode: false });
+  await expect(app.getText(app.t('property:merged.title'))).toBeVisible();
+  await capture('property/merged-site');
 });

@@ -19,7 +19,7 @@ var frenchCatalog = catalog{
 		openapi.RoleControl:    "Agent de contrôle",
 		openapi.RoleSworn:      "Agent assermenté",
 		openapi.RoleCompliance: "Agent de conformité",
-		openapi.RoleSupervisor: "Responsable",
+		openapi.RoleSupervisor: "Superviseur",
 	},
 	permitVerdicts: map[openapi.PermitVerdict]string{
 		openapi.PermitVerdictNone:      "Aucun permis enregistré",

@@ -1638,11 +1638,12 @@ components:
         changedCount: { type: integer }
     Zone:
       type: object
-      required: [name, propertyCount, unassignedCount]
+      required: [name, propertyCount, unassignedCount, officerIds]
       properties:
         name: { type: string }
         propertyCount: { type: integer }
         unassignedCount: { type: integer }
+        officerIds: { type: array, description: The officers who have a property there., items: { type: string, format: uuid } }
     ZoneList:
       type: object
       required: [items]

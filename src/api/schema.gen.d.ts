@@ -1358,6 +1358,8 @@ export interface components {
             name: string;
             propertyCount: number;
             unassignedCount: number;
+            /** @description The officers who have a property there. */
+            officerIds: string[];
         };
         ZoneList: {
             items: components["schemas"]["Zone"][];

@@ -72,7 +72,7 @@ CREATE INDEX documents_property_id_idx ON documents (property_id);
 CREATE INDEX documents_received_at_idx ON documents (received_at, id);
 CREATE INDEX documents_provisional_number_idx ON documents (provisional_number);
 CREATE INDEX documents_flagged_idx ON documents (received_at, id) WHERE is_flagged;
-CREATE INDEX documents_submitted_idx ON documents (received_at, id) WHERE state = 'submitted';
+CREATE INDEX documents_review_idx ON documents (state, received_at, id) WHERE state IN ('submitted', 'reviewed');
 CREATE INDEX documents_open_idx ON documents (current_due_on) WHERE follow_up_status = 'open';
 CREATE INDEX documents_stoppage_idx ON documents (property_id) WHERE type = 'stoppage';
 CREATE INDEX documents_awaiting_photos_idx ON documents (property_id) WHERE NOT photos_complete;

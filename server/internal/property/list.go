@@ -21,6 +21,11 @@ type listPosition struct {
 func (s *Service) ListProperties(ctx context.Context, actor officer.Actor, params openapi.ListPropertiesParams) (openapi.PropertyList, error) {
 	tx := s.db.WithContext(ctx)
 	query := applyFilters(tx.Model(&Property{}), actor, params)
+	if params.Q != nil && strings.TrimSpace(*params.Q) != "" {
+		// OFFSET 0 makes PostgreSQL find the matches before it sorts. Otherwise it may test each property in
+		// address order, and reads nearly all of them before it reaches a house number that starts with 9.
+		query = tx.Table("(? OFFSET 0) AS matches", query.Where("search_vector @@ build_search_query(?)", *params.Q))
+	}
 	if params.Cursor != nil {
 		position, err := database.DecodeCursor[listPosition](*params.Cursor)
 		if err != nil {
@@ -65,9 +70,6 @@ func applyFilters(query *gorm.DB, actor officer.Actor, params openapi.ListProper
 	}
 	if params.Unpinned != nil && *params.Unpinned {
 		query = query.Where("lat IS NULL")
-	}
-	if params.Q != nil && strings.TrimSpace(*params.Q) != "" {
-		query = query.Where("search_vector @@ build_search_query(?)", *params.Q)
 	}
 	return query
 }

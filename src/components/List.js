@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useColors } from '../theme';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
+import { RefreshFailureBanner } from './RefreshFailureBanner';
 import { Skeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -61,41 +62,43 @@ export function List({
   }
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={getItemId}
-      renderItem={({ item, index }) => (
-        <View style={styles.item}>{renderItem(item, index)}</View>
-      )}
-      ListHeaderComponent={
-        header ? <View style={styles.header}>{header}</View> : null
-      }
-      ListEmptyComponent={renderEmptyList()}
-      ListFooterComponent={
-        <>
-          {isLoadingMore && (
-            <ActivityIndicator
-              aria-label={t('loading')}
-              color={colors.primary}
-              style={styles.spinner}
-            />
-          )}
-          {hasItems && error && <ErrorState error={error} onRetry={onRetry} />}
-          {footer}
-        </>
-      }
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      // The default keeps the previous first row in place, which hides rows added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      tabIndex={0}
-      contentContainerStyle={{
-        ...styles.content,
-        paddingBottom: bottom + bottomInset + spacing.xs,
-      }}
-      {...listProps}
-    />
+    <>
+      {hasItems && error && <RefreshFailureBanner onRetry={onRetry} />}
+      <FlashList
+        data={items}
+        keyExtractor={getItemId}
+        renderItem={({ item, index }) => (
+          <View style={styles.item}>{renderItem(item, index)}</View>
+        )}
+        ListHeaderComponent={
+          header ? <View style={styles.header}>{header}</View> : null
+        }
+        ListEmptyComponent={renderEmptyList()}
+        ListFooterComponent={
+          <>
+            {isLoadingMore && (
+              <ActivityIndicator
+                aria-label={t('loading')}
+                color={colors.primary}
+                style={styles.spinner}
+              />
+            )}
+            {footer}
+          </>
+        }
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // The default keeps the previous first row in place, which hides rows added above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        tabIndex={0}
+        contentContainerStyle={{
+          ...styles.content,
+          paddingBottom: bottom + bottomInset + spacing.xs,
+        }}
+        {...listProps}
+      />
+    </>
   );
 }
 

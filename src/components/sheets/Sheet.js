@@ -4,13 +4,15 @@ import { View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { makeStyles, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { Button } from '../Button';
 
 /**
  * A bottom sheet that opens when it mounts. `children(close)` renders its
  * content. `onClose(result)` runs after the closing animation, with the argument
- * of `close`, or with undefined if the user dismissed the sheet.
+ * of `close`, or with undefined if the user dismissed the sheet. The title, and
+ * the button of `hasDoneButton`, stay in view while the content scrolls.
  */
-export function Sheet({ title, onClose, children }) {
+export function Sheet({ title, hasDoneButton = false, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const sheetRef = useRef(null);
@@ -37,15 +39,23 @@ export function Sheet({ title, onClose, children }) {
       indicatorStyle={styles.handle}
       onClose={() => onClose(resultRef.current)}
     >
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <View style={styles.content}>
-          {title && (
-            <AppText role="heading" variant="header">
-              {title}
-            </AppText>
+      {title && (
+        <View style={styles.heading}>
+          <AppText role="heading" variant="header" style={styles.title}>
+            {title}
+          </AppText>
+          {hasDoneButton && (
+            <Button
+              isCompact
+              label={t('actions.done')}
+              onPress={() => close()}
+              style={styles.doneButton}
+            />
           )}
-          {children(close)}
         </View>
+      )}
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <View style={styles.content}>{children(close)}</View>
       </ScrollView>
     </ActionSheet>
   );
@@ -63,6 +73,16 @@ const useStyles = makeStyles(({ colors }) => ({
     marginTop: spacing.sm,
     backgroundColor: colors.border,
   },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  title: { flex: 1 },
+  doneButton: { minWidth: 96 },
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

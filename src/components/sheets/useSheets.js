@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProblemMessage } from '../../hooks/useProblemMessage';
 import { ListRow } from '../ListRow';
-import { OptionRow } from '../OptionRow';
+import { OptionList } from '../OptionList';
 import { MessageContent } from './MessageContent';
 import { OpenSheetContext } from './SheetProvider';
 
@@ -80,18 +80,13 @@ function createSheets(openSheet, t, getProblemMessage) {
   /** Resolves to the `value` of the chosen `{value, label, description}`, or undefined. */
   function choose({ title, options, value }) {
     return openSheet(title, close => (
-      <View role="radiogroup" aria-label={title}>
-        {options.map(option => (
-          <OptionRow
-            key={String(option.value)}
-            role="radio"
-            label={option.label}
-            description={option.description}
-            isChecked={option.value === value}
-            onPress={() => close(option.value)}
-          />
-        ))}
-      </View>
+      <OptionList
+        role="radio"
+        label={title}
+        options={options}
+        isChecked={optionValue => optionValue === value}
+        onPress={close}
+      />
     ));
   }
 

@@ -34,11 +34,17 @@ export function AuditEntrySheet({ entry, onClose }) {
     ],
   ].filter(([, value]) => value);
 
-  function closeSheet(shouldOpenProperty) {
+  const hasDocument =
+    entry.entityType === 'document' && entry.action !== 'refused';
+
+  const openDocument = () =>
+    navigation.navigate('DocumentPreview', { documentId: entry.entityId });
+  const openProperty = () =>
+    navigation.navigate('PropertyDetail', { propertyId });
+
+  function closeSheet(openRecord) {
     onClose();
-    if (shouldOpenProperty) {
-      navigation.navigate('PropertyDetail', { propertyId });
-    }
+    openRecord?.();
   }
 
   return (
@@ -56,12 +62,20 @@ export function AuditEntrySheet({ entry, onClose }) {
           <AppText selectable variant="secondary">
             {t('entry.hash', { hash: formatHash(entry.hash) })}
           </AppText>
+          {hasDocument && (
+            <Button
+              variant="outline"
+              icon="document-text-outline"
+              label={t('entry.openDocument')}
+              onPress={() => close(openDocument)}
+            />
+          )}
           {propertyId && (
             <Button
               variant="outline"
               icon="business-outline"
               label={t('entry.openProperty')}
-              onPress={() => close(true)}
+              onPress={() => close(openProperty)}
             />
           )}
         </>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ChipRow } from '../../components';
-import { FilterChip } from '../overview/FilterChip';
-import { OfficerFilterChip } from '../overview/OfficerFilterChip';
+import { ChipRow, FilterChip } from '../../components';
+import { OfficerFilterChip } from '../officer/OfficerFilterChip';
 import { ACTION_KEYS, getActionLabel } from './auditActions';
 import { DateFilterChip } from './DateFilterChip';
 import { PropertyFilterChip } from './PropertyFilterChip';

@@ -1,12 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Button, Card, List, Screen } from '../../components';
+import {
+  AppText,
+  Button,
+  Card,
+  List,
+  Screen,
+  useShareDownload,
+} from '../../components';
 import { splitSearchWords } from '../../domain/text';
 import { usePermission } from '../../hooks/usePermission';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { joinDetails } from '../../i18n/joinDetails';
 import { spacing } from '../../theme';
-import { useShareDownload } from '../overview/useShareDownload';
 import { PropertyLoader } from '../property/PropertyLoader';
 import { OutdatedHistoryNotice } from './OutdatedHistoryNotice';
 import { TimelineRow } from './TimelineRow';

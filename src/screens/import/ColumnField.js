@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FieldCard, PickerButton, useField } from '../../components';
 import { spacing } from '../../theme';
-import { ColumnSheet } from './ColumnSheet';
+import { JoinedColumnsSheet, SingleColumnSheet } from './ColumnSheets';
 import { listMissingFields } from './importFields';
 
 /** Its value lists the names of the columns that make up one field. */
@@ -22,6 +22,7 @@ export function ColumnField({ name, isJoinable = false, columns }) {
         : undefined,
   });
   const label = t(`fields.${name}`);
+  const ColumnSheet = isJoinable ? JoinedColumnsSheet : SingleColumnSheet;
   const example = names
     .map(columnName => columns.find(column => column.name === columnName))
     .map(column => column.firstValue)
@@ -49,7 +50,6 @@ export function ColumnField({ name, isJoinable = false, columns }) {
           title={label}
           columns={columns}
           names={names}
-          isJoinable={isJoinable}
           onChange={onChange}
           onClose={() => setIsSheetOpen(false)}
         />

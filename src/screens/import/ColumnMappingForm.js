@@ -1,6 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, FormScreen } from '../../components';
+import {
+  AppText,
+  Card,
+  FormScreen,
+  useUnsavedChangesGuard,
+} from '../../components';
 import { ColumnField } from './ColumnField';
 import { FIELD_GROUPS } from './importFields';
 import { SourceCard } from './SourceCard';
@@ -14,6 +20,10 @@ export function ColumnMappingForm({
 }) {
   const { t } = useTranslation('import');
   const form = useForm({ defaultValues: table.mapping.columns });
+  // A later step closes this screen once it has used the mapping.
+  const isFocused = useIsFocused();
+  const hasChangedColumns = Object.keys(form.formState.dirtyFields).length > 0;
+  useUnsavedChangesGuard(hasChangedColumns && isFocused);
 
   function submitColumns(values) {
     const columns = Object.fromEntries(

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, RowGroup } from '../../components';
+import { Card, FigureTiles, ListRow, RowGroup } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
-import { FigureTiles } from '../overview/FigureTiles';
+import { joinDetails } from '../../i18n/joinDetails';
 
 export function ImportCounts({ report, isDryRun = false }) {
   const { t } = useTranslation('import');
@@ -10,10 +10,11 @@ export function ImportCounts({ report, isDryRun = false }) {
     report;
 
   const describeCounts = counts =>
-    ['created', 'updated', 'unchanged']
-      .filter(name => counts[name] > 0)
-      .map(name => t(`counts.${name}`, { count: counts[name] }))
-      .join(' · ') || t('counts.none');
+    joinDetails(
+      ...['created', 'updated', 'unchanged']
+        .filter(name => counts[name] > 0)
+        .map(name => t(`counts.${name}`, { count: counts[name] })),
+    ) || t('counts.none');
 
   return (
     <>

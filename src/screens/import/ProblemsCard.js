@@ -1,8 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPREADSHEET_MIME_TYPES } from '../../api/imports';
-import { Button, Card, ListRow, RowGroup } from '../../components';
-import { useShareDownload } from '../overview/useShareDownload';
+import {
+  Button,
+  Card,
+  ListRow,
+  RowGroup,
+  useShareDownload,
+} from '../../components';
 import { ProblemSheet } from './ProblemSheet';
 import { getProblemTitle } from './problemText';
 

@@ -1,22 +1,19 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Screen, SearchBar } from '../../components';
-import { PagedList } from '../../components/PagedList';
-import { RowCard } from '../../components/RowCard';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { PagedList, RowCard, Screen, SearchHeader } from '../../components';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePropertyPagesInfiniteQuery } from '../../store/listQueries';
-import { spacing } from '../../theme';
+
+const TYPING_PAUSE_MS = 250;
 
 export function UnpinnedPropertiesScreen({ navigation }) {
   const { t } = useTranslation('import');
   const [text, setText] = useState('');
-  const searchText = useDeferredValue(text.trim());
+  const searchText = useDebouncedValue(text.trim(), TYPING_PAUSE_MS);
   const query = usePropertyPagesInfiniteQuery({
     unpinned: true,
     q: searchText || undefined,
   });
-  useRefetchOnFocus(query);
 
   const renderProperty = property => (
     <RowCard
@@ -32,11 +29,10 @@ export function UnpinnedPropertiesScreen({ navigation }) {
 
   return (
     <Screen title={t('unpinned.title')}>
-      <SearchBar
+      <SearchHeader
         value={text}
         onChangeText={setText}
         placeholder={t('unpinned.search')}
-        style={styles.search}
       />
       <PagedList
         query={query}
@@ -52,7 +48,3 @@ export function UnpinnedPropertiesScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.md, marginTop: spacing.md },
-});

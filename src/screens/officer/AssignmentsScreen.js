@@ -4,10 +4,10 @@ import {
   Button,
   List,
   Pill,
+  RowCard,
   Screen,
   useSheets,
 } from '../../components';
-import { RowCard } from '../../components/RowCard';
 import { useZonesQuery } from '../../store/listQueries';
 import { useAssignmentActions } from './useAssignmentActions';
 

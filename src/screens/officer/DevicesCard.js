@@ -7,8 +7,8 @@ import {
   RowGroup,
   useSheets,
 } from '../../components';
+import { useClockSkewText } from '../../hooks/useClockSkewText';
 import { useSetDeviceRevocationMutation } from '../../store/officerQueries';
-import { useClockSkewText } from './useClockSkewText';
 import { useOfficerText } from './useOfficerText';
 import { useOnlineEdit } from './useOnlineEdit';
 

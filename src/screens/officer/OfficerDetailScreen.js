@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
+  Avatar,
   Banner,
   Button,
   Card,
   DetailRow,
   ListRow,
   QueryContent,
+  RefreshFailureBanner,
+  RowCard,
   RowGroup,
   Screen,
   ScrollContent,
   useSheets,
 } from '../../components';
-import { Avatar } from '../../components/Avatar';
-import { RowCard } from '../../components/RowCard';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import {
   useOfficerQuery,
   useResendInvitationMutation,
@@ -121,6 +123,7 @@ function OfficerDetails({ officer, onRefresh }) {
 export function OfficerDetailScreen({ navigation, route }) {
   const { t } = useTranslation('officer');
   const query = useOfficerQuery(route.params.officerId);
+  useRefetchOnFocus(query);
   const editAction = {
     icon: 'create-outline',
     label: t('common:actions.edit'),
@@ -129,6 +132,9 @@ export function OfficerDetailScreen({ navigation, route }) {
 
   return (
     <Screen title={t('detail.title')} actions={query.data ? [editAction] : []}>
+      {query.data && query.isError && (
+        <RefreshFailureBanner onRetry={query.refetch} />
+      )}
       <QueryContent query={query}>
         {officer => (
           <OfficerDetails officer={officer} onRefresh={query.refetch} />

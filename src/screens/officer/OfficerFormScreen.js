@@ -3,13 +3,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   FormScreen,
+  OnlineOnlyBanner,
   RadioListField,
   showToast,
   TextField,
   useSaveFailure,
   useUnsavedChangesGuard,
 } from '../../components';
-import { OnlineOnlyBanner } from '../../components/OnlineOnlyBanner';
 import constraints from '../../domain/constraints.gen.json';
 import { createId } from '../../domain/id';
 import { omitBlankValues } from '../../domain/validation';

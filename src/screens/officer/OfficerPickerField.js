@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   FieldCard,
-  OptionRow,
+  OptionList,
   PickerButton,
   Sheet,
   useField,
@@ -33,11 +32,11 @@ export function OfficerPickerField({ name }) {
         .join(', ')
     : t('picker.officerCount', { count: selectedIds.length });
 
-  function toggleOfficer(officer) {
+  function toggleOfficer(officerId) {
     onChange(
-      isSelected(officer)
-        ? selectedIds.filter(id => id !== officer.id)
-        : [...selectedIds, officer.id],
+      selectedIds.includes(officerId)
+        ? selectedIds.filter(id => id !== officerId)
+        : [...selectedIds, officerId],
     );
   }
 
@@ -55,22 +54,19 @@ export function OfficerPickerField({ name }) {
         onPress={query.data ? () => setIsSheetOpen(true) : query.refetch}
       />
       {isSheetOpen && (
-        <Sheet title={t('picker.label')} onClose={() => setIsSheetOpen(false)}>
-          {close => (
-            <>
-              {officers.map(officer => (
-                <OptionRow
-                  key={officer.id}
-                  {...createOption(officer)}
-                  isChecked={isSelected(officer)}
-                  onPress={() => toggleOfficer(officer)}
-                />
-              ))}
-              <Button
-                label={t('common:actions.done')}
-                onPress={() => close()}
-              />
-            </>
+        <Sheet
+          title={t('picker.label')}
+          hasDoneButton
+          onClose={() => setIsSheetOpen(false)}
+        >
+          {() => (
+            <OptionList
+              role="checkbox"
+              label={t('picker.label')}
+              options={officers.map(createOption)}
+              isChecked={id => selectedIds.includes(id)}
+              onPress={toggleOfficer}
+            />
           )}
         </Sheet>
       )}

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, useSheets } from '../../components';
-import { PagedList } from '../../components/PagedList';
-import { RowCard } from '../../components/RowCard';
+import {
+  Button,
+  PagedList,
+  RowCard,
+  Screen,
+  useSheets,
+} from '../../components';
 import { usePropertyPagesInfiniteQuery } from '../../store/listQueries';
 import { useAssignmentActions } from './useAssignmentActions';
 

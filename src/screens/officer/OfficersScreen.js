@@ -1,10 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChipRow, List, Screen } from '../../components';
-import { Avatar } from '../../components/Avatar';
-import { RowCard } from '../../components/RowCard';
-import { SearchHeader } from '../../components/SearchHeader';
+import {
+  Avatar,
+  Button,
+  Chip,
+  ChipRow,
+  List,
+  RowCard,
+  Screen,
+  SearchHeader,
+} from '../../components';
 import { matchesSearch } from '../../domain/matchesSearch';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useOfficersQuery } from '../../store/listQueries';
 import { getOfficerStatus, OFFICER_STATUS_APPEARANCES } from './officerStatus';
 import { OfficerStatusPill } from './OfficerStatusPill';
@@ -17,8 +24,9 @@ const matchesFilter = (officer, filter) =>
 
 export function OfficersScreen({ navigation }) {
   const { t } = useTranslation('officer');
-  const { formatPosition } = useOfficerText();
+  const { formatRoleAndBadge } = useOfficerText();
   const query = useOfficersQuery();
+  useRefetchOnFocus(query);
   const [searchText, setSearchText] = useState('');
   const [selectedFilter, setSelectedFilter] = useState('all');
 
@@ -69,7 +77,7 @@ export function OfficersScreen({ navigation }) {
           <RowCard
             leading={<Avatar fullName={officer.fullName} size={40} />}
             title={officer.fullName}
-            subtitle={formatPosition(officer)}
+            subtitle={formatRoleAndBadge(officer)}
             accessory={<OfficerStatusPill officer={officer} />}
             onPress={() =>
               navigation.navigate('OfficerDetail', { officerId: officer.id })

@@ -14,21 +14,25 @@ export function useAssignmentActions() {
   const sheets = useSheets();
   const reportEdit = useOnlineEdit();
   const { createOption } = useOfficerText();
-  const { data: officers = [] } = useOfficersQuery();
+  const { data: officers = [], error } = useOfficersQuery();
   const [changeAssignments] = useChangeAssignmentsMutation();
   const [transferAssignments] = useTransferAssignmentsMutation();
 
   /** Resolves to the ID of one of the officers for whom `isEligible` is true, or undefined. */
-  function chooseOfficer(title, isEligible) {
+  async function chooseOfficer(title, isEligible) {
     const options = officers.filter(isEligible).map(createOption);
-    return options.length > 0
-      ? sheets.choose({ title, options })
+    if (options.length > 0) {
+      return sheets.choose({ title, options });
+    }
+    await (error
+      ? sheets.showFailure({ title: t('common:loadFailed'), error })
       : sheets.showMessage({
           icon: 'people-outline',
           title: t('assignments.noOfficerTitle'),
           message: t('assignments.noOfficerMessage'),
           actions: [{ label: t('common:actions.close') }],
-        });
+        }));
+    return undefined;
   }
 
   function submitChange(change) {

@@ -8,11 +8,11 @@ export function useOfficerText() {
   const { formatRelativeDateTime } = useFormatters();
   const { clock } = useWorkspace();
 
-  const formatPosition = officer =>
+  const formatRoleAndBadge = officer =>
     `${t(`common:roles.${officer.role}`)} · ${officer.badgeNo}`;
 
   return {
-    formatPosition,
+    formatRoleAndBadge,
     formatLastSync: ({ lastSyncAt }) =>
       lastSyncAt
         ? t('lastSync', {
@@ -22,7 +22,7 @@ export function useOfficerText() {
     createOption: officer => ({
       value: officer.id,
       label: officer.fullName,
-      description: formatPosition(officer),
+      description: formatRoleAndBadge(officer),
     }),
   };
 }

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Pill, Screen } from '../../components';
-import { PagedList } from '../../components/PagedList';
+import { PagedList, Pill, Screen } from '../../components';
 import { countDaysBetween } from '../../domain/deadline';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useToday } from '../../hooks/useToday';
 import { useDocumentPagesInfiniteQuery } from '../../store/listQueries';
 import { ServerDocumentCard } from '../review/ServerDocumentCard';
@@ -11,7 +9,6 @@ export function OverdueSummonsesScreen() {
   const { t } = useTranslation('overview');
   const today = useToday();
   const query = useDocumentPagesInfiniteQuery({ followUpStatus: 'overdue' });
-  useRefetchOnFocus(query);
 
   function renderSummons(summons) {
     const dayCount = countDaysBetween(summons.currentDueOn, today);

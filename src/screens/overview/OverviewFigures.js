@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { FigureTiles } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AttentionCard } from './AttentionCard';
 import { BreakdownCard } from './BreakdownCard';
-import { FigureTiles } from './FigureTiles';
 import { MonthChart } from './MonthChart';
 
 const SUMMONS_SERIES = [

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { ChipRow } from '../../components';
+import { ChipRow, FilterChip } from '../../components';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useZonesQuery } from '../../store/listQueries';
-import { FilterChip } from './FilterChip';
-import { OfficerFilterChip } from './OfficerFilterChip';
+import { OfficerFilterChip } from '../officer/OfficerFilterChip';
 
 const MONTH_COUNTS = [1, 3, 6, 12, 24, 60];
 
 export function OverviewFilters({ filter, onChange }) {
   const { t } = useTranslation('overview');
-  const { data: zones = [] } = useZonesQuery();
+  const zonesQuery = useZonesQuery();
+  useRefetchOnFocus(zonesQuery);
+  const zones = zonesQuery.data ?? [];
   return (
     <ChipRow>
       <FilterChip
@@ -25,7 +27,7 @@ export function OverviewFilters({ filter, onChange }) {
         allLabel={t('filters.allZones')}
         options={zones.map(({ name }) => ({
           value: name,
-          label: name || t('breakdown.noZone'),
+          label: name,
         }))}
         value={filter.zone}
         onChange={zone => onChange({ ...filter, zone })}

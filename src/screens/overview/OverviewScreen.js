@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ErrorState,
+  RefreshFailureBanner,
   Screen,
   ScrollContent,
   Skeleton,
@@ -12,6 +13,7 @@ import { useOverviewQuery } from '../../store/overviewQueries';
 import { ManageCard } from './ManageCard';
 import { OverviewFigures } from './OverviewFigures';
 import { OverviewFilters } from './OverviewFilters';
+import { SetupCard } from './SetupCard';
 import { useExport } from './useExport';
 
 const DEFAULT_FILTER = { monthCount: 6 };
@@ -24,14 +26,18 @@ export function OverviewScreen() {
   useRefetchOnFocus(query);
 
   // `currentData`, unlike `data`, never holds the figures of the previous filter.
+  const overview = query.currentData;
+  const hasFailed = query.isError && !query.isFetching;
+
   function renderFigures() {
-    if (query.error && !query.isFetching) {
-      return <ErrorState error={query.error} onRetry={query.refetch} />;
+    if (overview) {
+      return <OverviewFigures overview={overview} />;
     }
-    if (!query.currentData) {
-      return <Skeleton rowCount={6} />;
-    }
-    return <OverviewFigures overview={query.currentData} />;
+    return hasFailed ? (
+      <ErrorState error={query.error} onRetry={query.refetch} />
+    ) : (
+      <Skeleton rowCount={6} />
+    );
   }
 
   return (
@@ -52,7 +58,11 @@ export function OverviewScreen() {
       }
     >
       <OverviewFilters filter={filter} onChange={setFilter} />
+      {overview && hasFailed && (
+        <RefreshFailureBanner onRetry={query.refetch} />
+      )}
       <ScrollContent onRefresh={query.refetch}>
+        {overview?.byType.length === 0 && <SetupCard />}
         {renderFigures()}
         <ManageCard onExport={showExportMenu} />
       </ScrollContent>

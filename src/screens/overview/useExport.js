@@ -1,9 +1,8 @@
 import { createQuerySerializer } from 'openapi-fetch';
 import { useTranslation } from 'react-i18next';
 import { SPREADSHEET_MIME_TYPES } from '../../api/imports';
-import { useSheets } from '../../components';
+import { useShareDownload, useSheets } from '../../components';
 import { useToday } from '../../hooks/useToday';
-import { useShareDownload } from './useShareDownload';
 
 const serializeQuery = createQuerySerializer();
 

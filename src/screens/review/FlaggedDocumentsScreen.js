@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Banner, Pill, PillRow, Screen } from '../../components';
-import { PagedList } from '../../components/PagedList';
+import { Banner, PagedList, Pill, PillRow, Screen } from '../../components';
+import { useClockSkewText } from '../../hooks/useClockSkewText';
 import {
   useDocumentPagesInfiniteQuery,
   useOfficersQuery,
 } from '../../store/listQueries';
-import { useClockSkewText } from '../officer/useClockSkewText';
 import { ServerDocumentCard } from './ServerDocumentCard';
 
 /** One banner for each device in use whose clock was off at its last sync. */

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components';
-import { PagedList } from '../../components/PagedList';
-import { RowCard } from '../../components/RowCard';
+import { PagedList, RowCard, Screen } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useRefusalsInfiniteQuery } from '../../store/reviewQueries';

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip, ChipRow, Pill, Screen } from '../../components';
-import { PagedList } from '../../components/PagedList';
+import { Chip, ChipRow, PagedList, Pill, Screen } from '../../components';
 import { useDocumentPagesInfiniteQuery } from '../../store/listQueries';
 import { spacing } from '../../theme';
 import {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText, Banner, Button } from '../../components';
+import { useClockSkewText } from '../../hooks/useClockSkewText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePermission } from '../../hooks/usePermission';
-import { useClockSkewText } from '../officer/useClockSkewText';
 import { REVIEW_OUTCOME_APPEARANCES } from './reviewAppearances';
 
 function ReviewBanner({ review }) {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { DOCUMENT_TYPE_ICONS } from '../../components';
-import { RowCard } from '../../components/RowCard';
+import { DOCUMENT_TYPE_ICONS, RowCard } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** A document of a supervisor's list, which opens it. */

@@ -12,6 +12,7 @@ import {
   Screen,
   SearchBar,
   useSheets,
+  useUnsavedChangesGuard,
 } from '../../components';
 import constraints from '../../domain/constraints.gen.json';
 import { isPinned } from '../../domain/mapRegion';
@@ -70,8 +71,10 @@ function usePlanSelection(onPlanned) {
 export function StopPicker({ initialProperties, onPlanned, onCancel }) {
   const { t } = useTranslation('route');
   const isOnline = useIsOnline();
-  const [selection, setSelection] = useState(() =>
-    initialProperties.filter(isPinned),
+  const [initialSelection] = useState(() => initialProperties.filter(isPinned));
+  const [selection, setSelection] = useState(initialSelection);
+  useUnsavedChangesGuard(
+    selection !== initialSelection && selection.length > 0,
   );
   const [filter, setFilter] = useState('assigned');
   const [searchText, setSearchText] = useState('');
@@ -120,7 +123,6 @@ export function StopPicker({ initialProperties, onPlanned, onCancel }) {
             <Banner
               tone="warning"
               icon="cloud-offline"
-
               message={t('picker.offlineMessage')}
             />
           )}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FormScreen, TextField } from '../../components';
-import { OnlineOnlyBanner } from '../../components/OnlineOnlyBanner';
+import { FormScreen, OnlineOnlyBanner, TextField } from '../../components';
 import constraints from '../../domain/constraints.gen.json';
 import { LinesField } from './LinesField';
 import { RemoveButton } from './RemoveButton';

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { FormScreen, SegmentedField, TextField } from '../../components';
-import { OnlineOnlyBanner } from '../../components/OnlineOnlyBanner';
+import {
+  FormScreen,
+  OnlineOnlyBanner,
+  SegmentedField,
+  TextField,
+} from '../../components';
 import constraints from '../../domain/constraints.gen.json';
 import { LinesField } from './LinesField';
 import { LogoField } from './LogoField';

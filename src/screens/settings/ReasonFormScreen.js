@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, TextField } from '../../components';
-import { OnlineOnlyBanner } from '../../components/OnlineOnlyBanner';
+import { FormScreen, OnlineOnlyBanner, TextField } from '../../components';
 import { createId } from '../../domain/id';
 import { NO_PERMIT_REASON } from '../../domain/summonsDefaults';
 import { RemoveButton } from './RemoveButton';

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { QueryContent, Screen } from '../../components';
+import { EmptyState, QueryContent, Screen } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { useSettingsSampleQuery } from '../../store/settingsQueries';
+import { spacing } from '../../theme';
 
 /** Shows a sample PDF of `route.params.settings`, which need not be saved. */
 export function SettingsSampleScreen({ route }) {
@@ -10,14 +12,36 @@ export function SettingsSampleScreen({ route }) {
   const { t } = useTranslation('settings');
   const { Pdf } = useServices().views;
   const query = useSettingsSampleQuery({ settings, type });
+  const [unreadableUri, setUnreadableUri] = useState(null);
 
   return (
     <Screen title={t('sample.title')}>
       <QueryContent query={query}>
-        {uri => <Pdf uri={uri} style={styles.pdf} />}
+        {uri =>
+          uri === unreadableUri ? (
+            <EmptyState
+              icon="document-outline"
+              tone="danger"
+              title={t('sample.unreadableTitle')}
+              message={t('sample.unreadableMessage')}
+              action={{
+                label: t('common:actions.retry'),
+                isLoading: query.isFetching,
+                onPress: () => query.refetch(),
+              }}
+            />
+          ) : (
+            <Pdf
+              key={uri}
+              uri={uri}
+              onError={() => setUnreadableUri(uri)}
+              style={styles.pdf}
+            />
+          )
+        }
       </QueryContent>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ pdf: { flex: 1 } });
+const styles = StyleSheet.create({ pdf: { flex: 1, margin: spacing.md } });

@@ -7,11 +7,11 @@ import {
   DOCUMENT_TYPE_ICONS,
   IconButton,
   ListRow,
+  RowCard,
   RowGroup,
   Screen,
   ScrollContent,
 } from '../../components';
-import { RowCard } from '../../components/RowCard';
 import constraints from '../../domain/constraints.gen.json';
 import { useSettings } from '../../hooks/useSettings';
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FormScreen, TextField } from '../../components';
-import { OnlineOnlyBanner } from '../../components/OnlineOnlyBanner';
+import { FormScreen, OnlineOnlyBanner, TextField } from '../../components';
 import { useSettingsForm } from './useSettingsForm';
 
 export function WordingFormScreen({ route }) {

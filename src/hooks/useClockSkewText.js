@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from './useFormatters';
 
 /** Returns a function that words a phone's clock minus the server's, in seconds. */
 export function useClockSkewText() {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card } from '../../components';
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
 
 /** A row of `{label, text, color?}` figures, which wraps when they do not fit. */
 export function FigureTiles({ figures }) {

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useSheets } from '../../components';
-import { createId } from '../../domain/id';
-import { useExclusiveTask } from '../../hooks/useExclusiveTask';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { createId } from '../domain/id';
+import { useExclusiveTask } from '../hooks/useExclusiveTask';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { useSheets } from './sheets/useSheets';
 
 /**
  * Returns `shareDownload({method?, path, body?, fileName, mimeType})`, which
  * saves a reply of the server and opens the share sheet on it. A failure offers Retry.
  */
 export function useShareDownload() {
-  const { t } = useTranslation('overview');
+  const { t } = useTranslation();
   const { client, directory, services } = useWorkspace();
   const sheets = useSheets();
   const { isRunning, runTask } = useExclusiveTask();
@@ -28,7 +28,7 @@ export function useShareDownload() {
     try {
       await runTask(() => downloadAndShare(options));
     } catch (error) {
-      const title = t('export.failed');
+      const title = t('downloadFailed');
       if (await sheets.showFailure({ title, error, canRetry: true })) {
         await shareDownload(options);
       }

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { FilterChip } from '../../components';
 import { useOfficersQuery } from '../../store/listQueries';
-import { useOfficerText } from '../officer/useOfficerText';
-import { FilterChip } from './FilterChip';
+import { useOfficerText } from './useOfficerText';
 
 export function OfficerFilterChip({ value, onChange }) {
-  const { t } = useTranslation('overview');
+  const { t } = useTranslation('officer');
   const { data: officers = [] } = useOfficersQuery();
   const { createOption } = useOfficerText();
   return (
     <FilterChip
-      title={t('filters.officer')}
-      allLabel={t('filters.allOfficers')}
+      title={t('filter.title')}
+      allLabel={t('filter.all')}
       options={officers.map(createOption)}
       value={value}
       onChange={onChange}

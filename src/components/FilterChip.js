@@ -1,4 +1,5 @@
-import { Chip, useSheets } from '../../components';
+import { Chip } from './Chip';
+import { useSheets } from './sheets/useSheets';
 
 /**
  * A chip that opens its `{value, label, description}` options in a sheet.

@@ -60,5 +60,6 @@ export * from './form/SelectField';
 export * from './form/StepperField';
 export * from './form/TextField';
 export * from './form/useField';
+export * from './form/useRecordForm';
 export * from './form/useSaveFailure';
 export * from './form/useUnsavedChangesGuard';

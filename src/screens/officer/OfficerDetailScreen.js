@@ -122,12 +122,13 @@ function OfficerDetails({ officer, onRefresh }) {
 
 export function OfficerDetailScreen({ navigation, route }) {
   const { t } = useTranslation('officer');
-  const query = useOfficerQuery(route.params.officerId);
+  const { officerId } = route.params;
+  const query = useOfficerQuery(officerId);
   useRefetchOnFocus(query);
   const editAction = {
     icon: 'create-outline',
     label: t('common:actions.edit'),
-    onPress: () => navigation.navigate('OfficerForm', { officer: query.data }),
+    onPress: () => navigation.navigate('OfficerForm', { officerId }),
   };
 
   return (

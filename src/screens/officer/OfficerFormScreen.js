@@ -1,20 +1,18 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   FormScreen,
   OnlineOnlyBanner,
   RadioListField,
-  showToast,
   TextField,
-  useSaveFailure,
-  useUnsavedChangesGuard,
+  useRecordForm,
 } from '../../components';
 import constraints from '../../domain/constraints.gen.json';
 import { createId } from '../../domain/id';
-import { omitBlankValues } from '../../domain/validation';
 import {
   useInviteOfficerMutation,
+  useOfficerQuery,
   useUpdateOfficerMutation,
 } from '../../store/officerQueries';
 
@@ -24,39 +22,31 @@ const EMAIL_INPUT_PROPS = {
   autoCorrect: false,
 };
 
-/** Edits `route.params.officer`, or invites a new officer without it. */
-export function OfficerFormScreen({ navigation, route }) {
-  const officer = route.params?.officer;
+/** Edits the officer of `route.params.officerId`, whom the previous screen has loaded, or invites a new one. */
+export function OfficerFormScreen({ route }) {
   const { t } = useTranslation('officer');
+  const { data: officer } = useOfficerQuery(
+    route.params?.officerId ?? skipToken,
+  );
   const [newOfficerId] = useState(createId);
   const [inviteOfficer] = useInviteOfficerMutation();
   const [updateOfficer] = useUpdateOfficerMutation();
-  const form = useForm({
-    defaultValues: {
+  const { form, onSubmit } = useRecordForm({
+    values: {
       fullName: officer?.fullName ?? '',
       email: officer?.email ?? '',
       badgeNo: officer?.badgeNo ?? '',
       role: officer?.role ?? 'control',
     },
+    save: fields =>
+      (officer
+        ? updateOfficer({ ...officer, ...fields })
+        : inviteOfficer({ id: newOfficerId, ...fields })
+      ).unwrap(),
+    getSavedMessage: ({ email }) =>
+      officer ? t('form.saved') : t('invitationSent', { email }),
+    fieldMessages: { 'email.duplicate': t('form.emailDuplicate') },
   });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
-  const showSaveFailure = useSaveFailure(form, {
-    'email.duplicate': t('form.emailDuplicate'),
-  });
-
-  async function saveOfficer(values) {
-    const fields = omitBlankValues(values);
-    const { error } = await (officer
-      ? updateOfficer({ ...officer, ...fields })
-      : inviteOfficer({ id: newOfficerId, ...fields }));
-    if (error) {
-      await showSaveFailure(error);
-      return;
-    }
-    showToast(t(officer ? 'form.saved' : 'invitationSent', fields));
-    allowLeaving();
-    navigation.goBack();
-  }
 
   return (
     <FormScreen
@@ -64,7 +54,7 @@ export function OfficerFormScreen({ navigation, route }) {
       schema="OfficerFields"
       title={t(officer ? 'form.editTitle' : 'list.invite')}
       submitLabel={officer ? undefined : t('form.sendInvitation')}
-      onSubmit={saveOfficer}
+      onSubmit={onSubmit}
     >
       <OnlineOnlyBanner />
       <TextField

@@ -9,6 +9,7 @@ import {
   OnlineOnlyBanner,
   RadioListField,
   TextField,
+  useRecordForm,
 } from '../../components';
 import constraints from '../../domain/constraints.gen.json';
 import { createId } from '../../domain/id';
@@ -18,7 +19,6 @@ import {
   useUpdatePermitMutation,
 } from '../../store/registerMutations';
 import { PropertyLoader } from '../property/PropertyLoader';
-import { useRegisterForm } from '../property/useRegisterForm';
 
 function getFormValues(permit = {}) {
   return {
@@ -35,14 +35,14 @@ function PermitForm({ property, permit, title }) {
   const [newId] = useState(createId);
   const [createPermit] = useCreatePermitMutation();
   const [updatePermit] = useUpdatePermitMutation();
-  const { form, onSubmit } = useRegisterForm({
+  const { form, onSubmit } = useRecordForm({
     values: getFormValues(permit),
     save: fields =>
       (permit
         ? updatePermit({ ...fields, id: permit.id, revision: permit.revision })
         : createPermit({ ...fields, id: newId, propertyId: property.id })
       ).unwrap(),
-    savedMessage: t('form.saved'),
+    getSavedMessage: () => t('form.saved'),
     fieldMessages: { 'permitNo.duplicate': t('form.numberDuplicate') },
   });
   const dateConstraint = {

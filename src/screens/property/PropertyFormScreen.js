@@ -6,6 +6,7 @@ import {
   NumberField,
   OnlineOnlyBanner,
   TextField,
+  useRecordForm,
 } from '../../components';
 import { createId } from '../../domain/id';
 import {
@@ -16,7 +17,6 @@ import { OfficerPickerField } from '../officer/OfficerPickerField';
 import { AddressField } from '../route/AddressField';
 import { MapPinField, useSetPin } from './MapPinField';
 import { PropertyLoader } from './PropertyLoader';
-import { useRegisterForm } from './useRegisterForm';
 
 const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false };
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false };
@@ -55,7 +55,7 @@ function PropertyForm({ property }) {
   const [newId] = useState(createId);
   const [createProperty] = useCreatePropertyMutation();
   const [updateProperty] = useUpdatePropertyMutation();
-  const { form, onSubmit } = useRegisterForm({
+  const { form, onSubmit } = useRecordForm({
     values: getFormValues(property),
     save: fields =>
       (property
@@ -66,7 +66,7 @@ function PropertyForm({ property }) {
           })
         : createProperty({ ...fields, id: newId })
       ).unwrap(),
-    savedMessage: t('form.saved'),
+    getSavedMessage: () => t('form.saved'),
     fieldMessages: { 'parcelRef.duplicate': t('form.parcelDuplicate') },
     onSaved: property
       ? undefined

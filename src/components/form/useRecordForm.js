@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  showToast,
-  useSaveFailure,
-  useSheets,
-  useUnsavedChangesGuard,
-} from '../../components';
 import { omitBlankValues } from '../../domain/validation';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSheets } from '../sheets/useSheets';
+import { showToast } from '../Toast';
+import { useSaveFailure } from './useSaveFailure';
+import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 /**
  * The form of a record that is saved online and carries a revision. When another
@@ -16,16 +14,17 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
  * @param {object} options
  * @param {object} options.values The record's current values.
  * @param {(fields: object) => Promise<object>} options.save Resolves to the saved record.
+ * @param {(record: object) => string} options.getSavedMessage
  * @param {(record: object) => void} [options.onSaved] The default goes back.
  */
-export function useRegisterForm({
+export function useRecordForm({
   values,
   save,
-  savedMessage,
+  getSavedMessage,
   fieldMessages,
   onSaved,
 }) {
-  const { t } = useTranslation('property');
+  const { t } = useTranslation();
   const sheets = useSheets();
   const navigation = useNavigation();
   const { syncNow } = useSyncStatus();
@@ -55,7 +54,7 @@ export function useRegisterForm({
         : showSaveFailure(error));
       return;
     }
-    showToast(savedMessage);
+    showToast(getSavedMessage(record));
     allowLeaving();
     if (onSaved) {
       onSaved(record);

@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   label: { maxWidth: '50%' },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

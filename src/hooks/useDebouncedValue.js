@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 
-/** Returns `value` once it has stayed the same for `delayMs`. */
-export function useDebouncedValue(value, delayMs) {
+const DELAY_MS = 250;
+
+/** Returns `value` once it has stayed the same for a pause in typing. */
+export function useDebouncedValue(value) {
   const [settledValue, setSettledValue] = useState(value);
   useEffect(() => {
-    const timeoutId = setTimeout(() => setSettledValue(value), delayMs);
+    const timeoutId = setTimeout(() => setSettledValue(value), DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [value, delayMs]);
+  }, [value]);
   return settledValue;
 }

@@ -1,6 +1,6 @@
 import { expect, test } from '../harness';
 import { finalizeForm, openForm } from '../harness/documentSteps';
-import { importRegister } from '../harness/importSteps';
+import { importRegister, openOverview } from '../harness/importSteps';
 import { inviteOfficer, openManagement } from '../harness/supervisorSteps';
 
 test.use({ seed: 'supervisor' });
@@ -31,4 +31,21 @@ test('from an empty database, an invited officer issues a Warning on an imported
   await expect(
     page.getByRole('heading', { name: /^WRN-\d{4}-00001$/ }),
   ).toBeVisible();
+});
+
+test('a completed step leaves "Get started"', async ({ app }) => {
+  await app.signIn('supervisor');
+  await openOverview(app);
+  await app.pressRow('Invite your team');
+  await inviteOfficer(app, {
+    fullName: 'Inès Martin',
+    email: 'ines.martin@aplomb.test',
+    badgeNo: 'C-1',
+  });
+  await expect(app.getButton(/Inès Martin/)).toBeVisible();
+
+  await app.goBack();
+
+  await expect(app.getText('Bring in your properties')).toBeVisible();
+  await expect(app.getText('Invite your team')).toBeHidden();
 });

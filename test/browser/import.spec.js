@@ -115,3 +115,23 @@ test('the result of an import can be opened again', async ({ app }) => {
 
   await expect(app.getText('1 property to pin')).toBeVisible();
 });
+
+test('imported zones are offered as filters on Overview', async ({ app }) => {
+  await importRegister(app, ['parcel,address,zone', 'ZK-10,9 Nowhere Lane,UC']);
+
+  await app.pressRow('All zones');
+
+  await expect(app.getSheet().getByRole('radio', { name: 'UC' })).toBeVisible();
+});
+
+test('leaving a changed mapping asks first', async ({ app }) => {
+  await openImport(app);
+  await chooseImportFile(app, createCsvFile(['SMP,CALLE', '013-008,MILLER']));
+  await app.pressRow('Parcel reference, ');
+  await app.pressOption('SMP');
+  await app.pressInSheet('Done');
+
+  await app.goBack();
+
+  await expect(app.getSheet()).toContainText('Discard your changes?');
+});

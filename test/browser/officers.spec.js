@@ -1,7 +1,12 @@
 import { expect, test } from '../harness';
 import { issueOnServer } from '../harness/documentSteps';
 import { chooseInSheet } from '../harness/importSteps';
-import { inviteOfficer, openManagement } from '../harness/supervisorSteps';
+import { changeRole } from '../harness/outboxSteps';
+import {
+  createOfficers,
+  inviteOfficer,
+  openManagement,
+} from '../harness/supervisorSteps';
 
 test.use({ seed: 'logins' });
 
@@ -57,23 +62,51 @@ test('a new role applies to the next request', async ({ app, server }) => {
   expect(actual.role).toBe('sworn');
 });
 
-test('a deactivated officer gets 401, and their documents remain', async ({
+test("an edit saved over another supervisor's keeps both", async ({
   app,
   server,
 }) => {
+  await openManagement(app, 'officers');
+  await app.pressRow('Lucas Moreau');
+  await app.press('Edit');
+  await app.fill('Badge number', 'C-9000');
+  await changeRole(server, 'control', 'sworn');
+
+  await app.press('Save');
+  await app.pressInSheet('Close');
+  await app.press('Save');
+
+  await expect(app.getText('Officer saved')).toBeVisible();
+  const actual = await server.request('control', 'GET', '/me');
+  expect(actual).toMatchObject({ role: 'sworn', badgeNo: 'C-9000' });
+});
+
+async function deactivateOfficer(app, fullName) {
+  await openManagement(app, 'officers');
+  await app.pressRow(fullName);
+  await app.press('Deactivate this officer');
+  await app.pressInSheet('Deactivate');
+}
+
+test('a deactivated officer gets 401', async ({ app, server }) => {
+  await server.getSession('sworn');
+
+  await deactivateOfficer(app, 'Awa Diallo');
+
+  await expect(app.getButton('Reactivate this officer')).toBeVisible();
+  await expect(server.request('sworn', 'GET', '/me')).rejects.toThrow('401');
+});
+
+test("a deactivated officer's documents remain", async ({ app, server }) => {
   const summons = await issueOnServer(
     server,
     'sworn',
     await server.createProperty(),
   );
-  await openManagement(app, 'officers');
-  await app.pressRow('Awa Diallo');
 
-  await app.press('Deactivate this officer');
-  await app.pressInSheet('Deactivate');
+  await deactivateOfficer(app, 'Awa Diallo');
 
   await expect(app.getButton('Reactivate this officer')).toBeVisible();
-  await expect(server.request('sworn', 'GET', '/me')).rejects.toThrow('401');
   const actual = await server.request(
     'supervisor',
     'GET',
@@ -83,11 +116,7 @@ test('a deactivated officer gets 401, and their documents remain', async ({
 });
 
 test('the last supervisor cannot be deactivated', async ({ app }) => {
-  await openManagement(app, 'officers');
-  await app.pressRow('Nadia Haddad');
-
-  await app.press('Deactivate this officer');
-  await app.pressInSheet('Deactivate');
+  await deactivateOfficer(app, 'Nadia Haddad');
 
   await expect(app.getSheet()).toContainText(app.t('problem:last_supervisor'));
 });
@@ -139,4 +168,41 @@ test("an officer's properties move to another", async ({ app, server }) => {
 
   await expect(app.getText('No assigned properties')).toBeVisible();
   expect(await getAssignedAddresses(server, 'sworn')).toEqual(['1 North Road']);
+});
+
+test('a long choice of officers narrows by search', async ({ app, server }) => {
+  await createOfficers(server, 12);
+  await server.createProperty({ zone: 'UA' });
+  await openManagement(app, 'assignments');
+  await app.pressRow('Zone UA');
+  await app.pressInSheet('Assign to an officer');
+
+  await app.getSheet().getByRole('searchbox').fill('helene');
+
+  await expect(app.getSheet().getByRole('radio')).toHaveText([/Hélène Okafor/]);
+});
+
+test("a property unassigned on its form leaves the officer's list", async ({
+  app,
+  server,
+}) => {
+  await server.createProperty({
+    address: '1 North Road',
+    assignedTo: ['control'],
+  });
+  await openManagement(app, 'officers');
+  await app.pressRow('Lucas Moreau');
+  await app.pressRow('Assigned properties');
+  await app.pressRow('1 North Road');
+  await app.pressInSheet('Open');
+
+  await app.press('Edit property');
+  await app.pressRow('Assigned officers, ');
+  await app.pressOption('Lucas Moreau');
+  await app.pressInSheet('Done');
+  await app.press('Save');
+  await expect(app.getText(app.t('property:form.saved'))).toBeVisible();
+  await app.goBack();
+
+  await expect(app.getText('No assigned properties')).toBeVisible();
 });

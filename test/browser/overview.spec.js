@@ -51,19 +51,52 @@ test('the export of documents applies the filters shown', async ({ app }) => {
   expect(actual).not.toContain('2 Quay');
 });
 
-test('the audit log narrows by action and then by property', async ({
+test('the figures stay on screen when they cannot be updated', async ({
   app,
   page,
 }) => {
-  const entries = page.getByRole('button', { name: /^Document issued.+·/s });
+  await app.pressRow('Overdue summonses');
+  await app.setDevice({ isAirplaneMode: true });
+
+  await app.goBack();
+
+  await expect(app.getText(app.t('refreshFailure.offline'))).toBeVisible();
+  await expect(getTile(page, 'Overdue: 1')).toBeVisible();
+});
+
+const getAuditEntries = page => page.getByRole('button', { name: /\d\d:\d\d/ });
+const getIssueEntries = page =>
+  getAuditEntries(page).filter({ hasText: 'Document issued' });
+
+test('the audit log narrows by action', async ({ app, page }) => {
   await app.pressRow('Audit log');
+
   await app.pressRow('All actions');
   await chooseInSheet(app, 'Document issued');
-  await expect(entries).toHaveCount(2);
+
+  await expect(getAuditEntries(page)).toHaveText([
+    /Document issued/,
+    /Document issued/,
+  ]);
+});
+
+test('an audit entry opens its document', async ({ app, page }) => {
+  await app.pressRow('Audit log');
+  await getIssueEntries(page).filter({ hasText: 'NTC-' }).click();
+
+  await app.pressInSheet('Open the document');
+
+  await expect(page.getByRole('heading', { name: /^NTC-/ })).toBeVisible();
+});
+
+test('the audit log narrows by property', async ({ app, page }) => {
+  await app.pressRow('Audit log');
 
   await app.pressRow('All properties');
   await app.search('Mill');
   await chooseInSheet(app, '52 Mill Street');
 
-  await expect(entries).toHaveText([/NTC-\d+-00001 · 52 Mill Street/]);
+  await expect(getIssueEntries(page)).toHaveText([
+    /NTC-\d+-00001 · 52 Mill Street/,
+  ]);
 });

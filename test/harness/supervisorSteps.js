@@ -30,6 +30,19 @@ export async function inviteOfficer(app, { fullName, email, badgeNo }) {
   await app.press(app.t('officer:form.sendInvitation'));
 }
 
+/** Invites "Officer 1" to "Officer `officerCount`" through the API. */
+export async function createOfficers(server, officerCount) {
+  for (let number = 1; number <= officerCount; number++) {
+    await server.request('supervisor', 'POST', '/officers', {
+      id: randomUUID(),
+      fullName: `Officer ${number}`,
+      email: `officer${number}@aplomb.test`,
+      badgeNo: `C-${1000 + number}`,
+      role: 'control',
+    });
+  }
+}
+
 /** Posts a Work Stoppage Order as a control officer, which the server refuses. */
 export async function createRefusal(server, property) {
   await expect(

@@ -63,7 +63,7 @@ test('the audit log and its filters', async ({ app, capture, page }) => {
 });
 
 test.describe('on a new server', () => {
-  test.use({ seed: 'logins' });
+  test.use({ seed: 'supervisor' });
 
   test('Overview with nothing to count, then offline', async ({
     app,
@@ -80,7 +80,7 @@ test.describe('on a new server', () => {
 
     await app.setDevice({ isAirplaneMode: true });
     await app.goBack();
-    await waitForText(app, 'loadFailed');
+    await waitForText(app, 'refreshFailure.offline');
     await capture('overview/offline');
   });
 });

@@ -2,6 +2,7 @@ import { expect, test } from '../harness';
 import { createGalleryFile, issueOnServer } from '../harness/documentSteps';
 import { openOverview } from '../harness/importSteps';
 import {
+  createOfficers,
   createRefusal,
   inviteOfficer,
   issueWithClockSkew,
@@ -36,7 +37,9 @@ test('officers', async ({ app, capture, server }) => {
   await capture('officer/detail');
   await app.press(app.t('officer:deactivate.button'));
   await capture('officer/deactivation');
-  await app.pressInSheet(app.t('actions.cancel'));
+  await app.pressInSheet(app.t('officer:deactivate.confirm'));
+  await expect(app.getButton(app.t('officer:reactivate.button'))).toBeVisible();
+  await capture('officer/deactivated');
   await app.pressRow(app.t('officer:properties.title'));
   await expect(
     app.getButton(app.t('officer:properties.moveAll')),
@@ -47,21 +50,25 @@ test('officers', async ({ app, capture, server }) => {
 test('officers offline', async ({ app, capture }) => {
   await app.signIn('supervisor');
   await openOverview(app);
+  await expect(app.getText(app.t('overview:attention.title'))).toBeVisible();
   await app.setDevice({ isAirplaneMode: true });
   await app.pressRow(app.t('overview:manage.officers.subtitle'));
-  await expect(app.getButton(app.t('actions.retry'))).toBeVisible();
+  await expect(app.getButton(app.t('refreshFailure.offline'))).toBeVisible();
   await capture('officer/list-offline');
   await app.press(app.t('officer:list.invite'));
   await capture('officer/form-offline');
 });
 
-test('assignments', async ({ app, capture }) => {
+test('assignments', async ({ app, capture, server }) => {
+  await createOfficers(server, 35);
   await openManagement(app, 'assignments');
   await expect(app.getButton(/^Zone UA/)).toBeVisible();
   await capture('officer/assignments');
   await app.pressRow('Zone UA');
   await app.pressInSheet(app.t('officer:assignments.assign'));
   await capture('officer/assignment-choice');
+  await app.getSheet().getByRole('searchbox').fill('Zzyzx');
+  await capture('officer/assignment-no-results');
 });
 
 test('settings', async ({ app, capture, server }) => {
@@ -91,6 +98,18 @@ test('settings', async ({ app, capture, server }) => {
   await app.pressRow(`${app.t('settings:timeZone.label')}, `);
   await app.fill(app.t('settings:timeZone.search'), 'af');
   await capture('settings/time-zone');
+});
+
+test('a sample that cannot be shown', async ({ app, capture, page }) => {
+  await page.route(/\/settings\/sample/, async route =>
+    route.fulfill({ response: await route.fetch(), body: '' }),
+  );
+  await openManagement(app, 'settings');
+  await app.press(app.t('settings:sample.open'));
+  await expect(
+    app.getText(app.t('settings:sample.unreadableTitle')),
+  ).toBeVisible();
+  await capture('settings/sample-unreadable');
 });
 
 test('review', async ({ app, capture, server }) => {
@@ -130,4 +149,28 @@ test('flagged documents', async ({ app, capture, server }) => {
   await openAttentionList(app, 'flaggedDocuments');
   await expect(app.getText(summons.number)).toBeVisible();
   await capture('review/flagged');
+});
+
+test.describe('on a new server', () => {
+  test.use({ seed: 'supervisor' });
+
+  test('empty lists', async ({ app, capture }) => {
+    await openAttentionList(app, 'refusals');
+    await capture('review/refusals-empty');
+    await app.goBack();
+    await app.pressRow(app.t('overview:attention.flaggedDocuments.title'));
+    await capture('review/flagged-empty');
+    await app.goBack();
+    await app.pressRow(app.t('overview:manage.assignments.subtitle'));
+    await capture('officer/assignments-empty');
+    await app.goBack();
+
+    await app.setDevice({ isAirplaneMode: true });
+    await app.pressRow(app.t('overview:manage.auditLog.title'));
+    await capture('audit/offline');
+    await app.goBack();
+    await app.pressRow(app.t('overview:manage.settings.subtitle'));
+    await app.press(app.t('settings:sample.open'));
+    await capture('settings/sample-offline');
+  });
 });

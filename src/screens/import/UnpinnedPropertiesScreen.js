@@ -4,12 +4,10 @@ import { PagedList, RowCard, Screen, SearchHeader } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePropertyPagesInfiniteQuery } from '../../store/listQueries';
 
-const TYPING_PAUSE_MS = 250;
-
 export function UnpinnedPropertiesScreen({ navigation }) {
   const { t } = useTranslation('import');
   const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim(), TYPING_PAUSE_MS);
+  const searchText = useDebouncedValue(text.trim());
   const query = usePropertyPagesInfiniteQuery({
     unpinned: true,
     q: searchText || undefined,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
@@ -6,8 +7,10 @@ import {
   Pill,
   RowCard,
   Screen,
+  SearchHeader,
   useSheets,
 } from '../../components';
+import { matchesSearch } from '../../domain/matchesSearch';
 import { useZonesQuery } from '../../store/listQueries';
 import { useAssignmentActions } from './useAssignmentActions';
 
@@ -32,6 +35,7 @@ export function AssignmentsScreen() {
   const { t } = useTranslation('officer');
   const sheets = useSheets();
   const query = useZonesQuery();
+  const [searchText, setSearchText] = useState('');
   const { changeZone, chooseAndTransfer } = useAssignmentActions();
 
   function showZoneMenu(zone) {
@@ -65,12 +69,22 @@ export function AssignmentsScreen() {
         />
       }
     >
+      <SearchHeader
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('assignments.search')}
+      />
       <List
-        items={query.data}
+        items={query.data?.filter(zone => matchesSearch(zone.name, searchText))}
+        searchText={searchText}
         keyExtractor={zone => zone.name}
         error={query.error}
         onRefresh={query.refetch}
-        header={<AppText variant="secondary">{t('assignments.hint')}</AppText>}
+        header={
+          query.data?.length > 0 && (
+            <AppText variant="secondary">{t('assignments.hint')}</AppText>
+          )
+        }
         empty={{
           icon: 'map-outline',
           title: t('assignments.emptyTitle'),

@@ -63,9 +63,10 @@ export function DevicesCard({ devices }) {
   const { t } = useTranslation('officer');
   return (
     <Card title={t('devices.title')}>
-      {devices.length === 0 ? (
-        <AppText variant="secondary">{t('devices.empty')}</AppText>
-      ) : (
+      <AppText variant="secondary">
+        {t(devices.length === 0 ? 'devices.empty' : 'devices.hint')}
+      </AppText>
+      {devices.length > 0 && (
         <RowGroup>
           {devices.map(device => (
             <DeviceRow key={device.id} device={device} />

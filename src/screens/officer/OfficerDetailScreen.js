@@ -16,6 +16,7 @@ import {
   useSheets,
 } from '../../components';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { joinDetails } from '../../i18n/joinDetails';
 import {
   useOfficerQuery,
   useResendInvitationMutation,
@@ -85,6 +86,7 @@ function OfficerDetails({ officer, onRefresh }) {
   const { t } = useTranslation('officer');
   const navigation = useNavigation();
   const { formatLastSync } = useOfficerText();
+  const needsTransfer = !officer.active && officer.assignedPropertyCount > 0;
   return (
     <ScrollContent onRefresh={onRefresh}>
       <Card>
@@ -108,8 +110,12 @@ function OfficerDetails({ officer, onRefresh }) {
       )}
       <RowCard
         icon="business-outline"
+        tone={needsTransfer ? 'warning' : 'primary'}
         title={t('properties.title')}
-        subtitle={t('propertyCount', { count: officer.assignedPropertyCount })}
+        subtitle={joinDetails(
+          t('propertyCount', { count: officer.assignedPropertyCount }),
+          needsTransfer && t('properties.toMove'),
+        )}
         onPress={() =>
           navigation.navigate('OfficerProperties', { officerId: officer.id })
         }

@@ -1,11 +1,14 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   PagedList,
   RowCard,
   Screen,
+  SearchHeader,
   useSheets,
 } from '../../components';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePropertyPagesInfiniteQuery } from '../../store/listQueries';
 import { useAssignmentActions } from './useAssignmentActions';
 
@@ -13,9 +16,16 @@ export function OfficerPropertiesScreen({ navigation, route }) {
   const { officerId } = route.params;
   const { t } = useTranslation('officer');
   const sheets = useSheets();
-  const query = usePropertyPagesInfiniteQuery({ officerId });
+  const [text, setText] = useState('');
+  const searchText = useDebouncedValue(text.trim());
+  const query = usePropertyPagesInfiniteQuery({
+    officerId,
+    q: searchText || undefined,
+  });
   const { transferFrom, unassignProperty } = useAssignmentActions();
-  const hasProperties = query.data?.pages[0].items.length > 0;
+  // The move takes every property, so it is not offered beside a search's results.
+  const canMoveAll =
+    !searchText && query.currentData?.pages[0].items.length > 0;
 
   function showPropertyMenu({ id: propertyId, address }) {
     return sheets.showMenu({
@@ -40,7 +50,7 @@ export function OfficerPropertiesScreen({ navigation, route }) {
     <Screen
       title={t('properties.title')}
       footer={
-        hasProperties && (
+        canMoveAll && (
           <Button
             icon="swap-horizontal-outline"
             label={t('properties.moveAll')}
@@ -49,7 +59,13 @@ export function OfficerPropertiesScreen({ navigation, route }) {
         )
       }
     >
+      <SearchHeader
+        value={text}
+        onChangeText={setText}
+        placeholder={t('properties.search')}
+      />
       <PagedList
+        searchText={searchText}
         query={query}
         empty={{
           icon: 'business-outline',

@@ -46,6 +46,7 @@ export function FlaggedDocumentsScreen() {
         header={<SkewedDeviceBanners />}
         empty={{
           icon: 'flag-outline',
+          tone: 'success',
           title: t('flagged.emptyTitle'),
           message: t('flagged.emptyMessage'),
         }}

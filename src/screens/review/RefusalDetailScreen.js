@@ -50,9 +50,12 @@ export function RefusalDetailScreen({ navigation, route }) {
         <Banner
           tone="danger"
           icon="alert-circle"
-          title={getProblemMessage(refusal)}
+          title={t('refusals.refused')}
           message={t('refusals.consequence')}
         />
+        <Card title={t('refusals.cause')}>
+          <AppText>{getProblemMessage(refusal)}</AppText>
+        </Card>
         <Card>
           <RowGroup isFirst>
             <DetailRow

@@ -11,9 +11,12 @@ export function RefusalsScreen({ navigation }) {
 
   function formatSubtitle({ type, address, refusedAt, officer }) {
     return [
-      joinDetails(type && t(`common:documentTypes.${type}`), address),
+      type && t(`common:documentTypes.${type}`),
+      address,
       joinDetails(formatDate(refusedAt), officer.fullName),
-    ].join('\n');
+    ]
+      .filter(Boolean)
+      .join('\n');
   }
 
   return (
@@ -23,6 +26,7 @@ export function RefusalsScreen({ navigation }) {
         keyExtractor={refusal => refusal.documentId + refusal.refusedAt}
         empty={{
           icon: 'checkmark-done-outline',
+          tone: 'success',
           title: t('refusals.emptyTitle'),
           message: t('refusals.emptyMessage'),
         }}

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Chip, ChipRow, PagedList, Pill, Screen } from '../../components';
 import { useDocumentPagesInfiniteQuery } from '../../store/listQueries';
-import { spacing } from '../../theme';
 import {
   COMPLIANCE_VERDICT_APPEARANCES,
   REVIEW_OUTCOME_APPEARANCES,
@@ -37,7 +35,7 @@ export function ReviewQueueScreen() {
 
   return (
     <Screen title={t('queue.title')}>
-      <ChipRow style={styles.chips}>
+      <ChipRow>
         {STATES.map(state => (
           <Chip
             key={state}
@@ -64,5 +62,3 @@ export function ReviewQueueScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ chips: { paddingTop: spacing.xs } });

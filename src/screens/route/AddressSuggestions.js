@@ -7,8 +7,6 @@ import { useAddressSuggestionsQuery } from '../../store/mapQueries';
 import { spacing } from '../../theme';
 import { MapDataCredit } from './MapDataCredit';
 
-const TYPING_PAUSE_MS = 250;
-
 function SuggestionRow({ suggestion, onPress }) {
   const { t } = useTranslation('route');
   const { address, locality, source, precision, unknownHouseNumber } =
@@ -36,7 +34,7 @@ function SuggestionRow({ suggestion, onPress }) {
 
 export function AddressSuggestions({ text, onPick, onDismiss }) {
   const { t } = useTranslation('route');
-  const queryText = useDebouncedValue(text, TYPING_PAUSE_MS);
+  const queryText = useDebouncedValue(text);
   // `data` keeps the previous list on screen while the next one loads.
   const { data: suggestions, error } = useAddressSuggestionsQuery(queryText);
 

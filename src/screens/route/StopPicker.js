@@ -10,7 +10,7 @@ import {
   ChipRow,
   List,
   Screen,
-  SearchBar,
+  SearchHeader,
   useSheets,
   useUnsavedChangesGuard,
 } from '../../components';
@@ -145,11 +145,10 @@ export function StopPicker({ initialProperties, onPlanned, onCancel }) {
         </>
       }
     >
-      <SearchBar
+      <SearchHeader
         value={searchText}
         onChangeText={setSearchText}
         placeholder={t('picker.searchPlaceholder')}
-        style={styles.searchBar}
       />
       <ChipRow>
         {['assigned', 'nearby', 'selected'].map(name => (
@@ -202,7 +201,6 @@ export function StopPicker({ initialProperties, onPlanned, onCancel }) {
 }
 
 const styles = StyleSheet.create({
-  searchBar: { marginHorizontal: spacing.md, marginTop: spacing.md },
   instructions: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,7 +15,8 @@ export function ChecklistFormScreen({ route }) {
   const { formScreenProps, settings, saveChange } = useSettingsForm({
     getDefaultValues: () => ({
       name: template?.name ?? '',
-      items: template?.items.join('\n') ?? '',
+      // Blank lines tell an item that wraps from the next one.
+      items: template?.items.join('\n\n') ?? '',
     }),
     applyValues: ({ checklistTemplates }, { name, items }) => ({
       checklistTemplates: upsertItem(

@@ -75,7 +75,7 @@ export function LogoField({ name }) {
         <Button
           variant="outline"
           isCompact
-          label={t('logo.choose')}
+          label={t(logoUrl ? 'logo.replace' : 'logo.choose')}
           onPress={chooseLogo}
         />
       </ButtonRow>

@@ -14,6 +14,8 @@ import { matchesSearch } from '../../domain/matchesSearch';
 
 const MAX_RESULT_COUNT = 6;
 
+const formatTimeZone = timeZone => timeZone.replaceAll('_', ' ');
+
 function TimeZoneSearch({ value, onSelect }) {
   const { t } = useTranslation('settings');
   const [searchText, setSearchText] = useState('');
@@ -40,7 +42,7 @@ function TimeZoneSearch({ value, onSelect }) {
         <OptionRow
           key={timeZone}
           role="radio"
-          label={timeZone}
+          label={formatTimeZone(timeZone)}
           description={`UTC${moment.tz(timeZone).format('Z')}`}
           isChecked={timeZone === value}
           onPress={() => onSelect(timeZone)}
@@ -69,7 +71,7 @@ export function TimeZoneField({ name }) {
     >
       <PickerButton
         label={t('timeZone.label')}
-        text={value}
+        text={formatTimeZone(value)}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -20,5 +20,9 @@ export function RefreshFailureBanner({ onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.md, marginTop: spacing.sm },
+  banner: {
+    marginHorizontal: spacing.md,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+  },
 });

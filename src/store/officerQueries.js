@@ -4,7 +4,6 @@ import { remoteApi } from './remoteApi';
 const TAGS = ['Officer', 'Zone', 'Property'];
 
 export const {
-  useOfficerQuery,
   useInviteOfficerMutation,
   useUpdateOfficerMutation,
   useResendInvitationMutation,
@@ -19,14 +18,6 @@ export const {
       defineEdit(body => ({ method: 'POST', path, body }));
 
     return {
-      officer: build.query({
-        query: id => ({
-          method: 'GET',
-          path: '/officers/{id}',
-          params: { path: { id } },
-        }),
-        providesTags: ['Officer'],
-      }),
       inviteOfficer: definePost('/officers'),
       updateOfficer: defineEdit(
         ({ id, revision, email, fullName, badgeNo, role, active }) => ({

@@ -56,6 +56,7 @@ func (service Service) List(ctx context.Context, actor officer.Actor, params ope
 				WHEN 'document' THEN (SELECT number FROM documents WHERE id = entries.entity_id::uuid)
 				WHEN 'permit' THEN (SELECT permit_no FROM permits WHERE id = entries.entity_id::uuid)
 				WHEN 'officer' THEN (SELECT full_name FROM officers WHERE id = entries.entity_id::uuid)
+				WHEN 'assignment' THEN (SELECT full_name FROM officers WHERE id = entries.entity_id::uuid)
 			END) AS entity_label
 		FROM (?) AS entries
 		LEFT JOIN officers ON officers.id = entries.officer_id

@@ -74,15 +74,6 @@ func (s *Service) TransferAssignments(ctx context.Context, actor officer.Actor, 
 	})
 }
 
-// ListZones returns each zone with its property counts, by name.
-func (s *Service) ListZones(ctx context.Context) ([]openapi.Zone, error) {
-	zones := []openapi.Zone{}
-	err := s.db.WithContext(ctx).Model(&Property{}).
-		Select("zone AS name, count(*) AS property_count, count(*) FILTER (WHERE assigned_officer_ids = '{}') AS unassigned_count").
-		Where("zone IS NOT NULL").Group("zone").Order("zone").Scan(&zones).Error
-	return zones, err
-}
-
 // writeAssignments applies the edit that buildEdit returns, with one entry in the organisation's chain.
 func (s *Service) writeAssignments(ctx context.Context, actor officer.Actor, buildEdit func(tx *gorm.DB) (assignmentEdit, error)) (int, error) {
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) (int, error) {

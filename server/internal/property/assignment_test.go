@@ -122,6 +122,9 @@ func TestZonesCountTheirProperties(t *testing.T) {
 
 	actual := apitest.Decode[openapi.ZoneList](server.Supervisor.Get("/zones"), http.StatusOK).Items
 
-	expected := []openapi.Zone{{Name: "UA", PropertyCount: 2, UnassignedCount: 1}, {Name: "UB", PropertyCount: 1, UnassignedCount: 1}}
+	expected := []openapi.Zone{
+		{Name: "UA", PropertyCount: 2, UnassignedCount: 1, OfficerIds: []uuid.UUID{server.Control.Officer.ID}},
+		{Name: "UB", PropertyCount: 1, UnassignedCount: 1, OfficerIds: []uuid.UUID{}},
+	}
 	assert.Equal(t, expected, actual)
 }

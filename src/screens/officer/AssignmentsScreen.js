@@ -11,7 +11,8 @@ import {
   useSheets,
 } from '../../components';
 import { matchesSearch } from '../../domain/matchesSearch';
-import { useZonesQuery } from '../../store/listQueries';
+import { joinDetails } from '../../i18n/joinDetails';
+import { useOfficersQuery, useZonesQuery } from '../../store/listQueries';
 import { useAssignmentActions } from './useAssignmentActions';
 
 function CoveragePill({ unassignedCount }) {
@@ -31,23 +32,45 @@ function CoveragePill({ unassignedCount }) {
   );
 }
 
+function ZoneCard({ zone, officers, onPress }) {
+  const { t } = useTranslation('officer');
+  const officerNames = officers
+    .filter(officer => zone.officerIds.includes(officer.id))
+    .map(({ active, fullName }) =>
+      active ? fullName : t('assignments.deactivatedOfficer', { fullName }),
+    );
+  return (
+    <RowCard
+      icon="map-outline"
+      title={t('assignments.zone', { zone: zone.name })}
+      subtitle={joinDetails(
+        t('propertyCount', { count: zone.propertyCount }),
+        officerNames.join(', '),
+      )}
+      accessory={<CoveragePill unassignedCount={zone.unassignedCount} />}
+      onPress={onPress}
+    />
+  );
+}
+
 export function AssignmentsScreen() {
   const { t } = useTranslation('officer');
   const sheets = useSheets();
   const query = useZonesQuery();
+  const { data: officers = [] } = useOfficersQuery();
   const [searchText, setSearchText] = useState('');
   const { changeZone, chooseAndTransfer } = useAssignmentActions();
 
   function showZoneMenu(zone) {
     return sheets.showMenu({
-      title: t('assignments.zone', { zone }),
+      title: t('assignments.zone', { zone: zone.name }),
       items: [
         {
           icon: 'person-add-outline',
           label: t('assignments.assign'),
           onPress: () => changeZone('assign', zone),
         },
-        {
+        zone.officerIds.length > 0 && {
           icon: 'person-remove-outline',
           label: t('assignments.unassign'),
           onPress: () => changeZone('unassign', zone),
@@ -91,12 +114,10 @@ export function AssignmentsScreen() {
           message: t('assignments.emptyMessage'),
         }}
         renderItem={zone => (
-          <RowCard
-            icon="map-outline"
-            title={t('assignments.zone', { zone: zone.name })}
-            subtitle={t('propertyCount', { count: zone.propertyCount })}
-            accessory={<CoveragePill unassignedCount={zone.unassignedCount} />}
-            onPress={() => showZoneMenu(zone.name)}
+          <ZoneCard
+            zone={zone}
+            officers={officers}
+            onPress={() => showZoneMenu(zone)}
           />
         )}
       />

@@ -18,13 +18,13 @@ import {
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { joinDetails } from '../../i18n/joinDetails';
 import {
-  useOfficerQuery,
   useResendInvitationMutation,
   useUpdateOfficerMutation,
 } from '../../store/officerQueries';
 import { DevicesCard } from './DevicesCard';
 import { getOfficerStatus } from './officerStatus';
 import { OfficerStatusPill } from './OfficerStatusPill';
+import { useOfficer } from './useOfficer';
 import { useOfficerText } from './useOfficerText';
 import { useOnlineEdit } from './useOnlineEdit';
 
@@ -129,7 +129,7 @@ function OfficerDetails({ officer, onRefresh }) {
 export function OfficerDetailScreen({ navigation, route }) {
   const { t } = useTranslation('officer');
   const { officerId } = route.params;
-  const query = useOfficerQuery(officerId);
+  const query = useOfficer(officerId);
   useRefetchOnFocus(query);
   const editAction = {
     icon: 'create-outline',

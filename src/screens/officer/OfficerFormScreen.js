@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,9 +11,9 @@ import constraints from '../../domain/constraints.gen.json';
 import { createId } from '../../domain/id';
 import {
   useInviteOfficerMutation,
-  useOfficerQuery,
   useUpdateOfficerMutation,
 } from '../../store/officerQueries';
+import { useOfficer } from './useOfficer';
 
 const EMAIL_INPUT_PROPS = {
   inputMode: 'email',
@@ -25,9 +24,7 @@ const EMAIL_INPUT_PROPS = {
 /** Edits the officer of `route.params.officerId`, whom the previous screen has loaded, or invites a new one. */
 export function OfficerFormScreen({ route }) {
   const { t } = useTranslation('officer');
-  const { data: officer } = useOfficerQuery(
-    route.params?.officerId ?? skipToken,
-  );
+  const { data: officer } = useOfficer(route.params?.officerId);
   const [newOfficerId] = useState(createId);
   const [inviteOfficer] = useInviteOfficerMutation();
   const [updateOfficer] = useUpdateOfficerMutation();

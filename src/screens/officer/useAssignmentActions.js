@@ -41,13 +41,11 @@ export function useAssignmentActions() {
     );
   }
 
-  async function changeZone(action, zone) {
+  async function changeZone(action, { name: zone, officerIds }) {
     const officerId = await chooseOfficer(
       t(`assignments.${action}Title`, { zone }),
       officer =>
-        action === 'assign'
-          ? officer.active
-          : officer.assignedPropertyCount > 0,
+        action === 'assign' ? officer.active : officerIds.includes(officer.id),
     );
     if (officerId) {
       await submitChange({ action, officerId, zone });

@@ -34,6 +34,17 @@ func TestAuditEntryNamesItsRecordOfficerPropertyAndPosition(t *testing.T) {
 		[]any{actual.Action, *actual.EntityLabel, *actual.OfficerName, *actual.PropertyID, *actual.Address, *actual.Lat, actual.Device.Model})
 }
 
+func TestAssignmentEntryNamesTheAssignedOfficer(t *testing.T) {
+	f := newFixture(t)
+	f.importLines("parcel,address,zone", "A-10,52 Mill Street,UC")
+	body := fields{"action": "assign", "officerId": f.Sworn.Officer.ID, "zone": "UC"}
+	apitest.Decode[openapi.AssignmentResult](f.Supervisor.Post("/assignments", body), http.StatusOK)
+
+	actual := f.listAuditLabels("action=assigned")
+
+	assert.Equal(t, []string{f.Sworn.Officer.FullName}, actual)
+}
+
 func TestAuditLogFiltersByPropertyOfficerAndAction(t *testing.T) {
 	f := newFixture(t)
 	first, second := f.issueSummons(f.Control, nil), f.issueSummons(f.Sworn, nil)

@@ -32,6 +32,8 @@ func printImportReport(output io.Writer, result importer.Result, isDryRun bool) 
 		effect := "imported without this value"
 		if group.Problems[0].RejectsRow {
 			effect = "rejected"
+		} else if group.Problems[0].Code == openapi.ImportProblemCodeParcelRepeated {
+			effect = "imported with a longer reference"
 		}
 		fmt.Fprintf(output, "\n%s (%d rows %s)\n", importer.DescribeProblem(group.Problems[0], openapi.LanguageEn), group.Count, effect)
 		for _, rowProblem := range group.Problems[:min(group.Count, printedProblemsPerGroup)] {

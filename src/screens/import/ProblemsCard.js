@@ -32,7 +32,9 @@ export function ProblemsCard({ importId, mapping, report }) {
 
   function renderGroup(group, index) {
     const [problem] = group.problems;
-    const effect = problem.rejectsRow ? 'rejected' : 'leftOut';
+    const warningEffect =
+      problem.code === 'parcel_repeated' ? 'separated' : 'leftOut';
+    const effect = problem.rejectsRow ? 'rejected' : warningEffect;
     return (
       <ListRow
         key={index}

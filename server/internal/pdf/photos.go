@@ -27,6 +27,12 @@ type Photo struct {
 	FromGallery bool
 }
 
+// ValidateJPEG returns an error if RenderDocument could not embed data as a photo.
+func ValidateJPEG(data []byte) error {
+	_, err := image.NewJPEG(data)
+	return err
+}
+
 // addPhotos adds the document's photos as an annex that starts on a new page.
 func (b *builder) addPhotos(input DocumentInput) error {
 	references := getValue(input.Document.Photos)

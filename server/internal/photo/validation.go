@@ -11,6 +11,7 @@ import (
 	"aplomb/server/internal/document"
 	"aplomb/server/internal/jpegimage"
 	"aplomb/server/internal/openapi"
+	"aplomb/server/internal/pdf"
 	"aplomb/server/internal/problem"
 	"aplomb/server/internal/record"
 )
@@ -45,6 +46,8 @@ func validateFile(data []byte, actualHash, expectedHash string) (width, height i
 	case width*height > maxPixelCount || max(width, height) > maxEdgePixels:
 		err = newFileProblem(unprocessable, "photo_too_many_pixels",
 			fmt.Sprintf("image is %d x %d pixels; the limits are 25 megapixels and %d pixels an edge", width, height, maxEdgePixels))
+	case pdf.ValidateJPEG(data) != nil:
+		err = newFileProblem(unprocessable, "photo_not_jpeg", "the JPEG's header segments cannot be embedded in a PDF")
 	case actualHash != expectedHash:
 		err = newFileProblem(unprocessable, "photo_hash_mismatch", fmt.Sprintf("file has SHA-256 %s, but sha256 is %s", actualHash, expectedHash))
 	}

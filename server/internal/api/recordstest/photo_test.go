@@ -39,6 +39,7 @@ func setJPEGSize(data []byte, width, height int) []byte {
 func TestBadFileGetsItsCauseAndStoresNothing(t *testing.T) {
 	f := newFixture(t)
 	valid := newPhoto(1).data
+	commentSegment := []byte{0xFF, 0xFE, 0, 3, 'x'}
 	testCases := []struct {
 		data           []byte
 		overrides      fields
@@ -48,6 +49,7 @@ func TestBadFileGetsItsCauseAndStoresNothing(t *testing.T) {
 		{nil, nil, http.StatusUnprocessableEntity, "photo_empty"},
 		{valid[:len(valid)-100], nil, http.StatusUnprocessableEntity, "photo_truncated"},
 		{[]byte("\x89PNG\r\n\x1a\n"), nil, http.StatusUnprocessableEntity, "photo_not_jpeg"},
+		{slices.Concat(valid[:2], slices.Repeat(commentSegment, 10_005), valid[2:]), nil, http.StatusUnprocessableEntity, "photo_not_jpeg"},
 		{setJPEGSize(valid, 5001, 5000), nil, http.StatusUnprocessableEntity, "photo_too_many_pixels"},
 		{setJPEGSize(valid, 20000, 100), nil, http.StatusUnprocessableEntity, "photo_too_many_pixels"},
 		{valid, fields{"sha256": audit.HashBytes(nil)}, http.StatusUnprocessableEntity, "photo_hash_mismatch"},

@@ -7,9 +7,10 @@ const SUMMONS_FIELDS = [
   'deadlineDays',
   'observations',
   'recipientName',
+  'escalatedSummonsId',
 ];
 
-// What an officer enters on each form, and so what a correction starts from.
+// What each form holds, and so what a correction starts from.
 const FIELDS_BY_TYPE = {
   warning: SUMMONS_FIELDS,
   notice: SUMMONS_FIELDS,
@@ -75,13 +76,7 @@ export function createDocumentContent(
   { id, propertyId, type, values },
   snapshot,
 ) {
-  const {
-    correctedDocumentId,
-    escalatedSummonsId,
-    signatureUrl,
-    photos,
-    items,
-  } = values;
+  const { correctedDocumentId, signatureUrl, photos, items } = values;
   return omitBlankValues({
     ...pickFields(type, values),
     id,
@@ -89,7 +84,6 @@ export function createDocumentContent(
     type,
     snapshot,
     correctedDocumentId,
-    escalatedSummonsId,
     signatureUrl,
     photos,
     items: items?.map(({ label, pass, note }) => ({

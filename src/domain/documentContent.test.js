@@ -85,6 +85,18 @@ test("a correction copies the fields, but not the original's signature, number o
   });
 });
 
+test('a correction keeps the link to the summons that the original escalates', () => {
+  const notice = {
+    id: 'original',
+    type: 'notice',
+    escalatedSummonsId: 'warning',
+  };
+
+  const actual = createContent('notice', createCorrectionValues(notice, []));
+
+  expect(actual.escalatedSummonsId).toBe('warning');
+});
+
 test('a correction keeps the photos that are not lost', () => {
   const summons = {
     id: 'original',

@@ -33,6 +33,15 @@ const CASE_FORM_ROUTES = {
   site: 'SiteForm',
 };
 
+// What each form needs. The type that is chosen on it can need more, as may signing a report.
+const FORM_PERMISSIONS = {
+  SummonsForm: 'issueSummons',
+  ReportForm: 'writeReport',
+  ComplianceForm: 'submitCompliance',
+  LiftingForm: 'issueStoppage',
+  DeliveryAttemptForm: 'issueSummons',
+};
+
 export function isSummons(type) {
   return SUMMONS_TYPES.includes(type);
 }
@@ -48,6 +57,12 @@ export function getPhotoOwnerType(type) {
 /** `type` is a draft's: a document type, or one of the case records that are kept as drafts. */
 export function getFormRoute(type) {
   return CASE_FORM_ROUTES[type] ?? TRAITS_BY_TYPE[type].formRoute;
+}
+
+/** Whether `permissions` allow the form of a draft of `type`. */
+export function canUseForm(type, permissions) {
+  const permission = FORM_PERMISSIONS[getFormRoute(type)];
+  return !permission || permissions.includes(permission);
 }
 
 export function getDisplayNumber(document) {

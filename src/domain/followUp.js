@@ -9,7 +9,7 @@ const OUTCOMES = [
   'escalated',
   'complied',
 ];
-const STOPPAGE_ENDING_OUTCOMES = ['corrected', 'withdrawn', 'lifted'];
+const ENDING_OUTCOMES = ['corrected', 'withdrawn', 'lifted'];
 const ESCALATION_TYPES = { warning: 'notice', notice: 'stoppage' };
 
 export function isFollowUpOpen(document) {
@@ -19,10 +19,17 @@ export function isFollowUpOpen(document) {
   );
 }
 
+/** Returns `corrected`, `withdrawn` or `lifted` for a document that no longer applies. */
+export function getEndingStatus({ correctedById, followUpStatus }) {
+  return correctedById
+    ? 'corrected'
+    : ENDING_OUTCOMES.find(outcome => outcome === followUpStatus);
+}
+
 export function isStoppageInForce(document) {
   return (
     document.type === 'stoppage' &&
-    !STOPPAGE_ENDING_OUTCOMES.includes(document.followUpStatus) &&
+    !getEndingStatus(document) &&
     isInEffect(document)
   );
 }

@@ -1,4 +1,6 @@
+import { getIssuePermission } from './documentTypes';
 import {
+  getEndingStatus,
   getEscalationType,
   isFollowUpOpen,
   isInEffect,
@@ -14,6 +16,14 @@ export function getNextStepType(summons, permissions) {
     isInEffect(summons) &&
     listIssuableSummonsTypes(permissions).includes(nextType);
   return isOffered ? nextType : undefined;
+}
+
+/** A correction of a withdrawn or lifted summons would put it back in force. */
+export function canCorrectDocument(document, permissions) {
+  return (
+    !getEndingStatus(document) &&
+    permissions.includes(getIssuePermission(document.type))
+  );
 }
 
 export function canLiftSummons(summons, permissions) {

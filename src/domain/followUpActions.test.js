@@ -1,4 +1,5 @@
 import {
+  canCorrectDocument,
   canLiftSummons,
   getNextStepType,
   listFollowUpTypes,
@@ -43,4 +44,14 @@ test('an order that was complied with still needs lifting', () => {
   const order = { type: 'stoppage', followUpStatus: 'complied' };
 
   expect(canLiftSummons(order, SWORN)).toBe(true);
+});
+
+test.each([
+  [{ type: 'warning', followUpStatus: 'escalated' }, CONTROL, true],
+  [{ type: 'warning', followUpStatus: 'withdrawn' }, CONTROL, false],
+  [{ type: 'stoppage', followUpStatus: 'open' }, CONTROL, false],
+  [{ type: 'stoppage', followUpStatus: 'lifted' }, SWORN, false],
+  [{ type: 'lifting', correctedById: 'correction' }, SWORN, false],
+])('%j can be corrected with %j: %s', (document, permissions, expected) => {
+  expect(canCorrectDocument(document, permissions)).toBe(expected);
 });

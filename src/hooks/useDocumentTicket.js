@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { addDays } from '../domain/deadline';
 import { getDisplayNumber } from '../domain/documentTypes';
 import { createDocumentTicket } from '../printing/documentTicket';
 import {
@@ -8,12 +7,6 @@ import {
 } from '../store/localQueries';
 import { useProfile } from './useProfile';
 import { useServices } from './useServices';
-import { useToday } from './useToday';
-
-function completeDraft(draft, profile, today) {
-  const dueOn = draft.deadlineDays && addDays(today, draft.deadlineDays);
-  return { officer: profile, dueOn, ...draft };
-}
 
 /**
  * Returns `{ticket, isLoading, refetch}`. After loading, `ticket` is still undefined if the phone
@@ -22,7 +15,6 @@ function completeDraft(draft, profile, today) {
 export function useDocumentTicket(document, { isDraft, isCopy }) {
   const { serverUrl } = useServices();
   const profile = useProfile();
-  const today = useToday();
   const settingsQuery = useSettingsRevisionQuery(
     document.snapshot.settingsRevision,
   );
@@ -35,7 +27,7 @@ export function useDocumentTicket(document, { isDraft, isCopy }) {
       return undefined;
     }
     return createDocumentTicket({
-      document: isDraft ? completeDraft(document, profile, today) : document,
+      document: isDraft ? { ...document, officer: profile } : document,
       settings,
       relatedNumbers: Object.fromEntries(
         history.documents.map(other => [other.id, getDisplayNumber(other)]),
@@ -44,7 +36,7 @@ export function useDocumentTicket(document, { isDraft, isCopy }) {
       isDraft,
       isCopy,
     });
-  }, [document, history, isDraft, profile, serverUrl, settings, isCopy, today]);
+  }, [document, history, isDraft, profile, serverUrl, settings, isCopy]);
 
   return {
     ticket,

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-/** `runTask(task)` runs an async task, unless one is running already, as after a double tap. */
+/** `runTask(task)` resolves to the result of `task`, or to undefined while one is running, as after a double tap. */
 export function useExclusiveTask() {
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before `isRunning` has rendered.
@@ -8,12 +8,12 @@ export function useExclusiveTask() {
 
   async function runTask(task) {
     if (isRunningRef.current) {
-      return;
+      return undefined;
     }
     isRunningRef.current = true;
     setIsRunning(true);
     try {
-      await task();
+      return await task();
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

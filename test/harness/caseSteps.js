@@ -24,12 +24,17 @@ export async function startDeliveryAttempt(app, method) {
   await app.pressOption(app.t(`case:delivery.methods.${method}`));
 }
 
-/** From Home to the new site. */
-export async function reportSite(app, address) {
+/** From Home: fills in the form of a site. */
+export async function startSite(app, address) {
   await app.pressRow(app.t('home:shortcuts.reportSite'));
   await app.press(app.t('property:form.useMyPosition'));
   await app.fill(app.t('case:site.address'), address);
   await app.fill(app.t('case:site.description'), 'Foundations poured.');
+}
+
+/** From Home to the new site. */
+export async function reportSite(app, address) {
+  await startSite(app, address);
   await app.press(app.t('case:site.submit'));
   await expect(app.getText(app.t('property:reported.message'))).toBeVisible();
 }

@@ -4,22 +4,19 @@ import {
   reportSite,
   startDeliveryAttempt,
 } from '../harness/caseSteps';
-import { issueOnServer, signForm, takePhoto } from '../harness/documentSteps';
+import { signForm, takePhoto } from '../harness/documentSteps';
 import { openAttentionList } from '../harness/supervisorSteps';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 test('follow-up and service', async ({ app, capture, server }) => {
   const property = await server.findProperty('18 Acacia Avenue');
-  const warning = await issueOnServer(server, 'sworn', property, {
-    issuedAt: new Date(Date.now() - 17 * DAY_MS).toISOString(),
-  });
+  const warning = await server.issueSummons(property, { daysAgo: 17 });
   await app.signIn('sworn');
   await app.pressRow(app.t('home:filters.followUps'));
   await capture('case/follow-ups');
   await app.pressRow(warning.number);
   await capture('case/follow-up-overdue');
   await startDeliveryAttempt(app, 'handedOver');
+  await capture('case/service');
   await app.press(app.t('case:delivery.record'));
   await capture('case/service-error');
   await signForm(app);
@@ -29,6 +26,13 @@ test('follow-up and service', async ({ app, capture, server }) => {
   await app.goBack();
   await app.pressRow(app.t('case:delivery.methods.handedOver'));
   await capture('case/service-detail');
+  await app.goBack();
+  await app.pressRow(app.t('case:followUp.actions.withdrawn.label'));
+  await app.fill(app.t('case:followUp.reason'), 'Issued on the wrong parcel.');
+  await capture('case/withdrawal');
+  await app.press(app.t('case:followUp.actions.withdrawn.label'));
+  await expect(app.getText(app.t('case:events.withdrawn'))).toBeVisible();
+  await capture('case/follow-up-withdrawn');
 });
 
 test('a Work Stoppage Order in force', async ({ app, capture, server }) => {
@@ -56,6 +60,11 @@ test('a visit and the case history', async ({ app, capture }) => {
   await app.press(app.t('photo:add'));
   await takePhoto(app);
   await capture('case/visit');
+  await app.goBack();
+  await app.press(app.t('property:actions.recordVisit'));
+  await capture('case/visit-earlier-draft');
+  await app.pressRow(app.t('document:draft.continueOther'));
+  await expect(app.getButton(app.t('document:draft.delete'))).toBeVisible();
   await app.press(app.t('case:visit.submit'));
   await app.getButton(app.t('case:history.openAll')).scrollIntoViewIfNeeded();
   await capture('case/history-card');
@@ -84,4 +93,20 @@ test('reported sites', async ({ app, capture }) => {
 test('no reported site', async ({ app, capture }) => {
   await openAttentionList(app, 'reportedSites');
   await capture('case/sites-empty');
+});
+
+test.describe('in an empty register', () => {
+  test.use({ seed: 'logins' });
+
+  test('no follow-up and no history', async ({ app, capture, server }) => {
+    const property = await server.createProperty({ assignedTo: ['control'] });
+    await app.signIn('control');
+    await app.pressRow(app.t('home:filters.followUps'));
+    await capture('case/follow-ups-empty');
+    await app.openProperty(property.address);
+    await app
+      .getText(app.t('case:history.emptyMessage'))
+      .scrollIntoViewIfNeeded();
+    await capture('case/history-empty');
+  });
 });

@@ -4,10 +4,12 @@ import {
   finalizeForm,
   issueOnServer,
   openDocument,
+  openDrafts,
   openForm,
-  takePhoto,
   openTab,
+  takePhoto,
 } from '../harness/documentSteps';
+import { changeRole } from '../harness/outboxSteps';
 
 test.use({ seed: 'logins' });
 
@@ -114,16 +116,25 @@ test('refused document', async ({ app, capture, server }) => {
   await capture('document/draft-offline');
   await app.press(t('document:finalize.issue.label'));
   await app.pressInSheet(t('document:finalize.issue.confirm'));
-  const { profile } = await server.getSession('sworn');
-  const { items } = await server.request('supervisor', 'GET', '/officers');
-  const officer = items.find(({ id }) => id === profile.id);
-  await server.request('supervisor', 'PUT', `/officers/${officer.id}`, {
-    ...officer,
-    role: 'control',
-  });
+  await changeRole(server, 'sworn', 'control');
   await app.setDevice({ isAirplaneMode: false });
   await expect(app.getText(t('document:refusal.failed'))).toBeVisible();
   await capture('document/refused');
+});
+
+test('draft of an earlier role', async ({ app, capture, server }) => {
+  await app.signIn('control');
+  await openForm(app, property, 'newSummons');
+  await app.pressOption(app.t('documentTypes.notice'));
+  await expect(app.getText(app.t('document:draft.saved'))).toBeVisible();
+  await changeRole(server, 'control', 'compliance');
+  await app.start();
+  await openDrafts(app);
+  await app.pressRow(property.address);
+  await expect(
+    app.getText(app.t('document:draft.forbiddenTitle')),
+  ).toBeVisible();
+  await capture('summons/form-forbidden');
 });
 
 test('lifting order', async ({ app, capture, page, server }) => {

@@ -35,6 +35,7 @@ export function FormScreen({
   actions,
   submitLabel,
   submitIcon,
+  isSubmitDisabled,
   onSubmit,
   footer,
   children,
@@ -98,6 +99,7 @@ export function FormScreen({
               <Button
                 label={submitLabel ?? t('actions.save')}
                 icon={submitIcon}
+                disabled={isSubmitDisabled}
                 isLoading={isSubmitting}
                 onPress={submitOnce}
               />

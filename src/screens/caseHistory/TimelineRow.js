@@ -9,6 +9,8 @@ import { CASE_EVENT_ICONS } from './caseAppearances';
 import { RecordStatusPill } from './RecordStatusPill';
 import { useEventTitle } from './useEventTitle';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function DocumentRow({ subject: document, date }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -95,15 +97,18 @@ const ROW_COMPONENTS = {
   permitChange: PermitChangeRow,
 };
 
-/** One entry of `createTimeline`. `documents` are those of the same case. */
-export function TimelineRow({ entry: { kind, subject, time }, documents }) {
+/** One entry of `createTimeline`. With the `documents` of its case, an event names its document. */
+export function TimelineRow({
+  entry: { kind, subject, time },
+  documents = [],
+}) {
   const { formatDate } = useFormatters();
   const Row = ROW_COMPONENTS[kind];
   const document = documents.find(({ id }) => id === subject.documentId);
   return (
     <Row
       subject={subject}
-      date={formatDate(time)}
+      date={formatDate(time).replaceAll(' ', NO_BREAK_SPACE)}
       documentNumber={document && getDisplayNumber(document)}
     />
   );

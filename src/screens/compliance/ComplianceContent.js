@@ -1,14 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow, Pill, RowGroup } from '../../components';
-
-const PASS_APPEARANCE = { tone: 'success', icon: 'checkmark-circle' };
-const FAIL_APPEARANCE = { tone: 'danger', icon: 'close-circle' };
-
-function ResultPill({ isPass, label }) {
-  return (
-    <Pill label={label} {...(isPass ? PASS_APPEARANCE : FAIL_APPEARANCE)} />
-  );
-}
+import { COMPLIANCE_VERDICT_APPEARANCES } from '../review/reviewAppearances';
 
 export function ComplianceContent({ content: { items, verdict } }) {
   const { t } = useTranslation('compliance');
@@ -18,8 +10,8 @@ export function ComplianceContent({ content: { items, verdict } }) {
       <ListRow
         title={t('verdict')}
         accessory={
-          <ResultPill
-            isPass={verdict === 'compliant'}
+          <Pill
+            {...COMPLIANCE_VERDICT_APPEARANCES[verdict]}
             label={t(`common:complianceVerdicts.${verdict}`)}
           />
         }
@@ -30,8 +22,10 @@ export function ComplianceContent({ content: { items, verdict } }) {
           title={`${index + 1}. ${item.label}`}
           subtitle={item.note}
           accessory={
-            <ResultPill
-              isPass={item.pass}
+            <Pill
+              {...COMPLIANCE_VERDICT_APPEARANCES[
+                item.pass ? 'compliant' : 'noncompliant'
+              ]}
               label={t(item.pass ? 'pass' : 'fail')}
             />
           }

@@ -1,24 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components';
-import { getFormRoute, getIssuePermission } from '../../domain/documentTypes';
+import { getFormRoute } from '../../domain/documentTypes';
+import { canCorrectDocument } from '../../domain/followUpActions';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePermission } from '../../hooks/usePermission';
+import { useProfile } from '../../hooks/useProfile';
 import { spacing } from '../../theme';
 import { usePrintDocument } from '../printer/usePrintDocument';
-
 import { useShareDocument } from './useShareDocument';
 
 /** The bottom bar of an issued document. */
 export function DocumentActions({ document, isPdfCached }) {
   const { t } = useTranslation('document');
   const isOnline = useIsOnline();
-  const hasLargeText = useWindowDimensions().fontScale > 1.15;
+  const secondaryStyle = useIsNarrow() ? styles.stackedAction : styles.action;
   const { sharePdf, shareLink } = useShareDocument(document);
   const navigation = useNavigation();
-  const canCorrect =
-    usePermission(getIssuePermission(document.type)) && !document.correctedById;
+  const canCorrect = canCorrectDocument(document, useProfile().permissions);
   const { printDocument, isPrinting } = usePrintDocument(document);
   const canDownload = isOnline && Boolean(document.number);
 
@@ -31,7 +31,7 @@ export function DocumentActions({ document, isPdfCached }) {
 
   return (
     <>
-      <View style={[styles.secondaryActions, hasLargeText && styles.wrapped]}>
+      <View style={styles.secondaryActions}>
         <Button
           variant="text"
           isCompact
@@ -40,7 +40,7 @@ export function DocumentActions({ document, isPdfCached }) {
           disabled={!canDownload && !isPdfCached}
           isLoading={sharePdf.isRunning}
           onPress={sharePdf.run}
-          style={styles.secondaryAction}
+          style={secondaryStyle}
         />
         <Button
           variant="text"
@@ -50,7 +50,7 @@ export function DocumentActions({ document, isPdfCached }) {
           disabled={!canDownload}
           isLoading={shareLink.isRunning}
           onPress={shareLink.run}
-          style={styles.secondaryAction}
+          style={secondaryStyle}
         />
         {canCorrect && (
           <Button
@@ -59,7 +59,7 @@ export function DocumentActions({ document, isPdfCached }) {
             icon="create-outline"
             label={t('createCorrection')}
             onPress={openCorrection}
-            style={styles.secondaryAction}
+            style={secondaryStyle}
           />
         )}
       </View>
@@ -76,11 +76,16 @@ export function DocumentActions({ document, isPdfCached }) {
 const styles = StyleSheet.create({
   secondaryActions: {
     flexDirection: 'row',
-
     justifyContent: 'space-around',
     marginVertical: -spacing.sm,
     marginHorizontal: -spacing.sm,
   },
-  wrapped: { flexWrap: 'wrap' },
-  secondaryAction: { flexShrink: 1 },
+  action: { flexShrink: 1 },
+  stackedAction: {
+    flex: 1,
+    flexDirection: 'column',
+    justifyContent: 'flex-start',
+    gap: 0,
+    paddingHorizontal: 0,
+  },
 });

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, Pill, ScrollContent } from '../../components';
 import { isInEffect } from '../../domain/followUp';
+import { listSourceLinks } from '../../domain/sourceLinks';
 import { ComplianceContent } from '../compliance/ComplianceContent';
 import { ReportContent } from '../report/ReportContent';
 import { ReviewSection } from '../review/ReviewSection';
 import { SignatureImage } from '../signature/SignatureImage';
 import { LiftingContent } from '../summons/LiftingContent';
 import { SummonsContent } from '../summons/SummonsContent';
-import { SourceDocumentBanners } from './DocumentLinkBanner';
+import { DocumentLinkBanner } from './DocumentLinkBanner';
 import { DocumentPhotosCard } from './DocumentPhotosCard';
 import { IssuanceCard } from './IssuanceCard';
 import { ShareLinksCard } from './ShareLinksCard';
@@ -30,7 +31,9 @@ export function DocumentDetails({ document, photos, signedPaperPhotos }) {
   return (
     <ScrollContent>
       <ReviewSection document={document} />
-      <SourceDocumentBanners content={document} />
+      {listSourceLinks(document).map(link => (
+        <DocumentLinkBanner key={link.member} {...link} />
+      ))}
       <Card
         title={t('details.content')}
         accessory={<Pill icon="lock-closed" label={t('details.locked')} />}

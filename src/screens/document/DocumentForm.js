@@ -1,35 +1,20 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  FormScreen,
-  showToast,
-  useSheets,
-  useUnsavedChangesGuard,
-} from '../../components';
-import {
-  createDocumentContent,
-  splitFormValues,
-} from '../../domain/documentContent';
-import { createId } from '../../domain/id';
+import { createDocumentContent } from '../../domain/documentContent';
 import { createSnapshot } from '../../domain/snapshot';
-import { useActions } from '../../hooks/useActions';
-import { useProblemMessage } from '../../hooks/useProblemMessage';
+import { listSourceLinks } from '../../domain/sourceLinks';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
-import { SourceDocumentBanners } from './DocumentLinkBanner';
-import { DraftSummary } from './DraftSummary';
-import { OtherDraftBanner } from './OtherDraftBanner';
-import { useDraftAutosave } from './useDraftAutosave';
+import { joinDetails } from '../../i18n/joinDetails';
+import { DraftFormScreen } from '../draft/DraftFormScreen';
+import { useFormDraft } from '../draft/useFormDraft';
+import { FormSourceBanner } from './FormSourceBanner';
 
 /**
- * What every document form shares: the draft, its deletion, and Preview. `children` are the fields.
+ * The form of a document, which leads to its preview. `children` are the fields. `type`, `draft` and
+ * `startsDraft` go to `useFormDraft`.
  *
  * @param {object} props
- * @param {string} [props.type] The document type, unless the form has a `type` field.
- * @param {object} [props.draft] The reopened draft.
- * @param {(values: object) => boolean} [props.startsDraft] Whether an edit creates the draft. By default any does.
  * @param {(values: object) => object} [props.prepareValues] Converts valid values before they are previewed.
  */
 export function DocumentForm({
@@ -39,41 +24,25 @@ export function DocumentForm({
   type,
   property,
   draft,
-  startsDraft = () => true,
+  startsDraft,
   prepareValues = values => values,
   children,
 }) {
   const { t } = useTranslation('document');
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  const sheets = useSheets();
-  const actions = useActions();
   const settings = useSettings();
   const today = useToday();
-  const getProblemMessage = useProblemMessage();
-  const [id] = useState(() => draft?.id ?? createId());
-
-  const createDraft = values => ({
-    ...draft,
-    id,
-    propertyId: property.id,
-    type: type ?? values.type,
-    ...splitFormValues(values),
-  });
-  const { status, error, saveDraft } = useDraftAutosave({
+  const formDraft = useFormDraft({
     form,
-    hasDraft: Boolean(draft),
-    createDraft,
+    draft,
+    type,
+    propertyId: property.id,
     startsDraft,
   });
-  // An issue removes this screen from behind the preview, which must not be questioned.
-  const allowLeaving = useUnsavedChangesGuard(
-    isFocused && ['unsaved', 'failed'].includes(status),
-    { onSaveDraft: saveDraft },
-  );
+  const [sourceLink] = listSourceLinks(form.getValues());
 
   function openPreview(values) {
-    const previewedDraft = createDraft(prepareValues(values));
+    const previewedDraft = formDraft.createDraft(prepareValues(values));
     const snapshot = createSnapshot(property, settings, today);
     navigation.navigate('DocumentPreview', {
       draft: previewedDraft,
@@ -81,69 +50,20 @@ export function DocumentForm({
     });
   }
 
-  async function deleteDraft() {
-    const isConfirmed = await sheets.confirm({
-      icon: 'trash-outline',
-      title: t('draft.deleteTitle'),
-      message: t('draft.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      await actions.deleteDraft(id);
-    } catch (deleteError) {
-      await sheets.showFailure({
-        title: t('draft.deleteFailed'),
-        error: deleteError,
-      });
-      return;
-    }
-    showToast(t('draft.deleted'));
-    allowLeaving();
-    navigation.goBack();
-  }
-
   return (
-    <FormScreen
+    <DraftFormScreen
       form={form}
+      formDraft={formDraft}
       schema={schema}
       title={
         form.getValues('correctedDocumentId') ? t('correctionTitle') : title
       }
-      actions={[
-        ['saved', 'failed'].includes(status) && {
-          icon: 'trash-outline',
-          label: t('draft.delete'),
-          onPress: deleteDraft,
-        },
-      ]}
-      footer={
-        status === 'failed' && (
-          <Banner
-            role="alert"
-            tone="danger"
-            icon="alert-circle"
-            title={t('draft.saveFailed')}
-            message={getProblemMessage(error)}
-          />
-        )
-      }
+      subject={joinDetails(property.address, property.parcelRef)}
       submitLabel={t('preview')}
       onSubmit={openPreview}
     >
-      <DraftSummary property={property} isSaved={status === 'saved'} />
-      <SourceDocumentBanners content={form.getValues()} />
-      {!draft && (
-        <OtherDraftBanner
-          draftId={id}
-          propertyId={property.id}
-          type={type ?? form.getValues('type')}
-        />
-      )}
+      {sourceLink && <FormSourceBanner link={sourceLink} />}
       {children}
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

@@ -4,6 +4,7 @@ import {
   createCorrectionValues,
   getFormValues,
 } from '../../domain/documentContent';
+import { listSourceLinks } from '../../domain/sourceLinks';
 import { useDrafts } from '../../hooks/useDrafts';
 import {
   useCaseHistoryQuery,
@@ -11,12 +12,6 @@ import {
   usePropertyQuery,
 } from '../../store/localQueries';
 import { UnavailableRecordScreen } from './UnavailableRecordScreen';
-
-const SOURCE_PARAMS = [
-  'correctedDocumentId',
-  'escalatedSummonsId',
-  'liftedSummonsId',
-];
 
 /** Renders `Form` with the first values that it is given, so that autosaves do not render it again. */
 function InitializedForm({
@@ -49,10 +44,10 @@ function InitializedForm({
  */
 export function DocumentFormLoader({ title, params, Form }) {
   const { propertyId, draftId, correctedDocumentId } = params;
-  const sourceParam = SOURCE_PARAMS.find(name => params[name]);
-  const sourceId = params[sourceParam];
+  const [sourceLink] = listSourceLinks(params);
+  const sourceId = sourceLink?.documentId;
   const draft = useDrafts().find(({ id, values }) =>
-    sourceId ? values[sourceParam] === sourceId : id === draftId,
+    sourceId ? values[sourceLink.member] === sourceId : id === draftId,
   );
   const propertyQuery = usePropertyQuery(propertyId);
   const sourceQuery = useDocumentQuery(sourceId ?? skipToken);

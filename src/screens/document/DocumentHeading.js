@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Banner, Pill } from '../../components';
+import { AppText, Banner, Pill, PillRow } from '../../components';
 import { isInEffect } from '../../domain/followUp';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme';
+import { FOLLOW_UP_APPEARANCES } from '../caseHistory/caseAppearances';
 import { RefusalBanner } from './RefusalBanner';
 
 const STATE_APPEARANCES = {
@@ -13,11 +14,14 @@ const STATE_APPEARANCES = {
   reviewed: { tone: 'success', icon: 'checkmark-done-circle' },
 };
 
+// A corrected document has a banner of its own.
+const REVOKING_STATUSES = ['withdrawn', 'lifted'];
+
 /** An issued document's number and state, or why it has no final number. */
 export function DocumentHeading({ document }) {
   const { t } = useTranslation('document');
   const isOnline = useIsOnline();
-  const { number, provisionalNumber, state, type } = document;
+  const { number, provisionalNumber, state, type, followUpStatus } = document;
 
   if (!isInEffect(document)) {
     return (
@@ -48,10 +52,18 @@ export function DocumentHeading({ document }) {
       <AppText role="heading" variant="pageTitle" selectable>
         {number}
       </AppText>
-      <Pill
-        label={t(`common:documentStates.${state}`)}
-        {...STATE_APPEARANCES[state]}
-      />
+      <PillRow>
+        <Pill
+          label={t(`common:documentStates.${state}`)}
+          {...STATE_APPEARANCES[state]}
+        />
+        {REVOKING_STATUSES.includes(followUpStatus) && (
+          <Pill
+            label={t(`common:followUpStatuses.${followUpStatus}`)}
+            {...FOLLOW_UP_APPEARANCES[followUpStatus]}
+          />
+        )}
+      </PillRow>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DocumentLoader } from '../followUp/DocumentLoader';
+import { DocumentLoader } from './DocumentLoader';
 import { DraftPreview } from './DraftPreview';
 import { IssuedDocument } from './IssuedDocument';
 

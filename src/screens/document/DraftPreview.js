@@ -9,13 +9,14 @@ import { usePermission } from '../../hooks/usePermission';
 import { useToday } from '../../hooks/useToday';
 import { useDraftPdfUriQuery } from '../../store/fileQueries';
 import { spacing } from '../../theme';
+import { ForbiddenDraftBanner } from '../draft/ForbiddenDraftBanner';
 import { DocumentPaper } from './DocumentPaper';
 import { useFinalizeDraft } from './useFinalizeDraft';
 
 export function DraftPreview({ draft, content }) {
   const { t } = useTranslation('document');
   const today = useToday();
-  // A draft can outlast the role that it was written in.
+  // The role can change while the preview is open.
   const isAllowed = usePermission(
     content.type === 'report'
       ? 'writeReport'
@@ -55,13 +56,7 @@ export function DraftPreview({ draft, content }) {
           style={styles.banner}
         />
       ) : (
-        <Banner
-          tone="danger"
-          icon="alert-circle"
-          title={t('draft.forbiddenTitle')}
-          message={t('draft.forbiddenMessage')}
-          style={styles.banner}
-        />
+        <ForbiddenDraftBanner style={styles.banner} />
       )}
       <DocumentPaper document={document} isDraft pdfQuery={pdfQuery} />
     </Screen>

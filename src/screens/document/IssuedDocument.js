@@ -70,10 +70,12 @@ export function IssuedDocument({ document, initialTab = 'paper' }) {
     >
       <View style={styles.heading}>
         <DocumentHeading document={document} />
-        <DocumentLinkBanner
-          relation="correctedBy"
-          documentId={document.correctedById}
-        />
+        {Boolean(document.correctedById) && (
+          <DocumentLinkBanner
+            member="correctedById"
+            documentId={document.correctedById}
+          />
+        )}
       </View>
       <DocumentTabs tabs={tabs} selectedTab={tab} onSelect={setTab} />
       {tab === 'paper' && (

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useSheets } from '../../components';
 import { createId } from '../../domain/id';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useSettings } from '../../hooks/useSettings';
@@ -7,11 +6,12 @@ import { useWorkspace } from '../../hooks/useWorkspace';
 import { createFormatters } from '../../i18n/formatters';
 import { useCreateShareMutation } from '../../store/shareQueries';
 import { loadPdfFile } from '../../sync/downloadFiles';
+import { useRetryingTask } from './useRetryingTask';
 
 /** Returns the two ways to share a numbered document, each as `{run, isRunning}`. */
 export function useShareDocument(document) {
   const { t, i18n } = useTranslation('document');
-  const sheets = useSheets();
+  const runWithRetry = useRetryingTask();
   const workspace = useWorkspace();
   const settings = useSettings();
   const [createShare] = useCreateShareMutation();
@@ -19,20 +19,6 @@ export function useShareDocument(document) {
   const linkTask = useExclusiveTask();
   const { id: documentId, propertyId, number } = document;
   const { share } = workspace.services;
-
-  /** Resolves to the result of `step`, or to undefined once the officer stops retrying it. */
-  async function runWithRetry(step, failure) {
-    try {
-      return await step();
-    } catch (error) {
-      const isRetried = await sheets.showFailure({
-        error,
-        canRetry: true,
-        ...failure,
-      });
-      return isRetried ? runWithRetry(step, failure) : undefined;
-    }
-  }
 
   async function sharePdf() {
     const isShared = await runWithRetry(

@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, RadioListField, TextField } from '../../components';
+import { RadioListField, TextField } from '../../components';
 import constraints from '../../domain/constraints.gen.json';
 import { getDisplayNumber } from '../../domain/documentTypes';
 import { useActions } from '../../hooks/useActions';
 import { useDraft } from '../../hooks/useDraft';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { joinDetails } from '../../i18n/joinDetails';
 import { OccurredAtField } from '../caseHistory/OccurredAtField';
 import { useCaseForm } from '../caseHistory/useCaseForm';
-import { DraftSummary } from '../document/DraftSummary';
+import { DocumentLoader } from '../document/DocumentLoader';
+import { DraftFormScreen } from '../draft/DraftFormScreen';
 import { PhotoField } from '../photo/PhotoField';
 import { SignatureField } from '../signature/SignatureField';
-import { DocumentLoader } from './DocumentLoader';
 
 const REQUIRED_TEXT = { required: true, minLength: 1 };
 
@@ -74,8 +75,8 @@ function DeliveryAttemptForm({ document }) {
   const { clock } = useWorkspace();
   const { recordDeliveryAttempt } = useActions();
   const { propertyId } = document;
-  const { form, onSubmit, isSaved } = useCaseForm({
-    draftType: 'deliveryAttempt',
+  const formProps = useCaseForm({
+    type: 'deliveryAttempt',
     propertyId,
     defaultValues: {
       documentId: document.id,
@@ -92,14 +93,16 @@ function DeliveryAttemptForm({ document }) {
   });
 
   return (
-    <FormScreen
-      form={form}
+    <DraftFormScreen
+      {...formProps}
       schema="DeliveryAttemptInput"
-      title={getDisplayNumber(document)}
+      title={t('delivery.title')}
+      subject={joinDetails(
+        getDisplayNumber(document),
+        document.snapshot.address,
+      )}
       submitLabel={t('delivery.record')}
-      onSubmit={onSubmit}
     >
-      <DraftSummary property={document.snapshot} isSaved={isSaved} />
       <RadioListField
         name="method"
         icon="mail-outline"
@@ -117,7 +120,7 @@ function DeliveryAttemptForm({ document }) {
         label={t('event.note')}
         multiline
       />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
-import { isFollowUpOpen } from '../../domain/followUp';
+import { isFollowUpOpen, isInEffect } from '../../domain/followUp';
 import { canRecordDelivery } from '../../domain/followUpActions';
 import { useProfile } from '../../hooks/useProfile';
 import { useCaseHistoryQuery } from '../../store/localQueries';
@@ -14,7 +14,9 @@ export function DeliveryReminder({ document }) {
   const { currentData: history } = useCaseHistoryQuery(document.propertyId);
   const hasNoAttempt = history?.events.every(
     event =>
-      event.type !== 'deliveryAttempt' || event.documentId !== document.id,
+      event.type !== 'deliveryAttempt' ||
+      event.documentId !== document.id ||
+      !isInEffect(event),
   );
   const isDue =
     document.state === 'printed' &&

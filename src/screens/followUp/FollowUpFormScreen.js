@@ -18,7 +18,7 @@ import { omitBlankValues } from '../../domain/validation';
 import { useActions } from '../../hooks/useActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CASE_EVENT_ICONS } from '../caseHistory/caseAppearances';
-import { DocumentLoader } from './DocumentLoader';
+import { DocumentLoader } from '../document/DocumentLoader';
 
 const TYPES_WITH_REASON = ['extended', 'withdrawn'];
 

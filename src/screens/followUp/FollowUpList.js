@@ -6,12 +6,12 @@ import { getDisplayNumber } from '../../domain/documentTypes';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useFollowUpsQuery } from '../../store/localQueries';
 import { FOLLOW_UP_APPEARANCES } from '../caseHistory/caseAppearances';
-import { useDeadlineText } from './useDeadlineText';
+import { useTimeLeftFormatter } from './useTimeLeftFormatter';
 
 function FollowUpCard({ summons }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formatTimeLeft = useDeadlineText();
+  const formatTimeLeft = useTimeLeftFormatter();
   const appearance = FOLLOW_UP_APPEARANCES[summons.followUpStatus];
   return (
     <RowCard

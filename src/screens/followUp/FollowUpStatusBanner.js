@@ -3,12 +3,12 @@ import { Banner } from '../../components';
 import { isFollowUpOpen } from '../../domain/followUp';
 import { useFormatters } from '../../hooks/useFormatters';
 import { FOLLOW_UP_APPEARANCES } from '../caseHistory/caseAppearances';
-import { useDeadlineText } from './useDeadlineText';
+import { useTimeLeftFormatter } from './useTimeLeftFormatter';
 
 export function FollowUpStatusBanner({ summons }) {
   const { t } = useTranslation('case');
   const { formatDate } = useFormatters();
-  const formatTimeLeft = useDeadlineText();
+  const formatTimeLeft = useTimeLeftFormatter();
   const { followUpStatus, currentDueOn, dueOn } = summons;
   const deadlineKey = currentDueOn === dueOn ? 'deadline' : 'extendedDeadline';
 

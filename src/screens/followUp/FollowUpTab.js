@@ -9,28 +9,31 @@ import {
   RowGroup,
   ScrollContent,
 } from '../../components';
+import { isInEffect } from '../../domain/followUp';
 import {
   canLiftSummons,
   canRecordDelivery,
   getNextStepType,
   listFollowUpTypes,
 } from '../../domain/followUpActions';
+import { listVersionIds } from '../../domain/sourceLinks';
 import { useProfile } from '../../hooks/useProfile';
 import { CASE_EVENT_ICONS } from '../caseHistory/caseAppearances';
 import { TimelineRow } from '../caseHistory/TimelineRow';
 import { useTimeline } from '../caseHistory/useTimeline';
 import { FollowUpStatusBanner } from './FollowUpStatusBanner';
 
-function NextStepButton({ summons }) {
+function NextStepButton({ summons, isEscalated }) {
   const { t } = useTranslation('case');
   const navigation = useNavigation();
   const { permissions } = useProfile();
   const { id, propertyId } = summons;
   const nextType = getNextStepType(summons, permissions);
 
-  if (nextType) {
+  if (nextType && !isEscalated) {
     return (
       <Button
+        variant="outline"
         icon={DOCUMENT_TYPE_ICONS[nextType]}
         label={t(`followUp.escalate.${nextType}`)}
         onPress={() =>
@@ -42,6 +45,7 @@ function NextStepButton({ summons }) {
   return (
     canLiftSummons(summons, permissions) && (
       <Button
+        variant="outline"
         icon={DOCUMENT_TYPE_ICONS.lifting}
         label={t('followUp.lift')}
         onPress={() =>
@@ -63,7 +67,7 @@ function DeliveryCard({ summons, entries }) {
       )}
       <RowGroup>
         {entries.map(entry => (
-          <TimelineRow key={entry.id} entry={entry} documents={[]} />
+          <TimelineRow key={entry.id} entry={entry} />
         ))}
         {canRecordDelivery(summons, permissions) && (
           <Button
@@ -112,13 +116,18 @@ function OutcomeActionsCard({ summons }) {
 /** What has been appended to a summons, and what the officer can append. */
 export function FollowUpTab({ summons }) {
   const { t } = useTranslation('case');
-  const { entries = [] } = useTimeline(summons.propertyId);
-  const ownEntries = entries.filter(({ subject }) =>
-    [
-      subject.documentId,
-      subject.escalatedSummonsId,
-      subject.liftedSummonsId,
-    ].includes(summons.id),
+  const { history, entries = [] } = useTimeline(summons.propertyId);
+  // A summons that was escalated and then corrected is still followed by its escalation.
+  const versionIds = listVersionIds(summons, history?.documents ?? []);
+  const isEscalation = subject =>
+    versionIds.includes(subject.escalatedSummonsId);
+  const ownEntries = entries.filter(
+    ({ subject }) =>
+      isEscalation(subject) ||
+      [subject.documentId, subject.liftedSummonsId].includes(summons.id),
+  );
+  const isEscalated = entries.some(
+    ({ subject }) => isEscalation(subject) && isInEffect(subject),
   );
   const isDelivery = ({ subject }) => subject.type === 'deliveryAttempt';
   const laterEntries = ownEntries.filter(entry => !isDelivery(entry));
@@ -126,13 +135,13 @@ export function FollowUpTab({ summons }) {
   return (
     <ScrollContent>
       <FollowUpStatusBanner summons={summons} />
-      <NextStepButton summons={summons} />
+      <NextStepButton summons={summons} isEscalated={isEscalated} />
       <DeliveryCard summons={summons} entries={ownEntries.filter(isDelivery)} />
       {laterEntries.length > 0 && (
         <Card title={t('followUp.sinceIssue')}>
           <RowGroup>
             {laterEntries.map(entry => (
-              <TimelineRow key={entry.id} entry={entry} documents={[]} />
+              <TimelineRow key={entry.id} entry={entry} />
             ))}
           </RowGroup>
         </Card>

@@ -5,52 +5,29 @@ import {
   DOCUMENT_TYPE_ICONS,
   IconButton,
   ListRow,
-  showToast,
-  useSheets,
 } from '../../components';
-import { useActions } from '../../hooks/useActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { joinDetails } from '../../i18n/joinDetails';
 import { usePropertyQuery } from '../../store/localQueries';
 import { spacing } from '../../theme';
 import { CASE_DRAFT_ICONS } from '../caseHistory/caseAppearances';
+import { useDeleteDraft } from '../draft/useDeleteDraft';
+import { useDraftTypeName } from '../draft/useDraftTypeName';
 import { joinLines } from './joinLines';
-import { useFailureSheet } from './useFailureSheet';
 import { useOpenDraft } from './useOpenDraft';
 
 export function DraftCard({ draft }) {
   const { t } = useTranslation('outbox');
   const { formatRelativeDateTime } = useFormatters();
   const { clock } = useWorkspace();
-  const { deleteDraft } = useActions();
-  const sheets = useSheets();
-  const reportFailure = useFailureSheet();
+  const deleteDraft = useDeleteDraft();
   const openDraft = useOpenDraft();
   // The draft of a site has no property yet.
   const { currentData: property } = usePropertyQuery(draft.propertyId, {
     skip: draft.type === 'site',
   });
-  const typeName = t([
-    `common:documentTypes.${draft.type}`,
-    `case:draftTypes.${draft.type}`,
-  ]);
-
-  async function confirmDeletion() {
-    const isConfirmed = await sheets.confirm({
-      icon: 'trash-outline',
-      title: t('drafts.deleteTitle'),
-      message: t('drafts.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteDraft(draft.id).then(
-        () => showToast(t('drafts.deleted')),
-        reportFailure,
-      );
-    }
-  }
+  const typeName = useDraftTypeName(draft.type);
 
   const details = [
     t('drafts.edited', {
@@ -75,7 +52,7 @@ export function DraftCard({ draft }) {
         icon="trash-outline"
         color="danger"
         label={t('drafts.delete', { typeName })}
-        onPress={confirmDeletion}
+        onPress={() => deleteDraft(draft.id)}
       />
     </Card>
   );

@@ -120,5 +120,5 @@ export function usePhotoCapture({
     </FullScreenModal>
   );
 
-  return { addPhoto: () => runStep(openCamera), isBusy: isRunning, element };
+  return { addPhoto: () => runStep(openCamera), element };
 }

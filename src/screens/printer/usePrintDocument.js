@@ -9,6 +9,7 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { printTicket } from '../../printing/printTicket';
 import { useCaseHistoryQuery } from '../../store/localQueries';
+import { useRetryingTask } from '../document/useRetryingTask';
 import { usePrinterOperation } from './usePrinterOperation';
 
 /** Only a summons has the state `printed`; other types have just the event. */
@@ -32,6 +33,7 @@ export function usePrintDocument(document) {
   const services = useServices();
   const sheets = useSheets();
   const actions = useActions();
+  const runWithRetry = useRetryingTask();
   const { printer } = usePreferences().preferences;
   const { runOperation, isRunning } = usePrinterOperation();
   const { currentData: history } = useCaseHistoryQuery(document.propertyId);
@@ -51,26 +53,20 @@ export function usePrintDocument(document) {
     navigation.navigate('Printer', { returnRouteName: route.name });
   }
 
-  async function recordPrint(eventId) {
-    try {
-      await actions.recordDocumentEvent({
-        id: eventId,
-        type: 'printed',
-        propertyId: document.propertyId,
-        documentId: document.id,
-      });
-      showToast(t('printed', { name: printer.name }));
-    } catch (error) {
-      const shouldRetry = await sheets.showFailure({
-        title: t('notRecordedTitle'),
-        error,
-        message: t('notRecordedMessage'),
-        canRetry: true,
-      });
-      if (shouldRetry) {
-        await recordPrint(eventId);
-      }
-    }
+  function recordPrint() {
+    const event = {
+      id: createId(),
+      type: 'printed',
+      propertyId: document.propertyId,
+      documentId: document.id,
+    };
+    return runWithRetry(
+      async () => {
+        await actions.recordDocumentEvent(event);
+        showToast(t('printed', { name: printer.name }));
+      },
+      { title: t('notRecordedTitle'), message: t('notRecordedMessage') },
+    );
   }
 
   async function printDocument() {
@@ -90,7 +86,7 @@ export function usePrintDocument(document) {
       });
       if (isPrinted) {
         setLastPrintedId(document.id);
-        await recordPrint(createId());
+        await recordPrint();
       }
     }
   }

@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSheets } from '../../components';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useServices } from '../../hooks/useServices';
 import { describePrinterFailure } from './printerFailure';
 
@@ -14,8 +14,7 @@ export function usePrinterOperation() {
   const { t } = useTranslation('printer');
   const { permissions } = useServices();
   const sheets = useSheets();
-  const isLockedRef = useRef(false);
-  const [isRunning, setIsRunning] = useState(false);
+  const { isRunning, runTask } = useExclusiveTask();
 
   /** Resolves to true if the officer chooses Retry. */
   async function showFailure(
@@ -51,21 +50,16 @@ export function usePrinterOperation() {
   }
 
   async function runOperation(options) {
-    if (isLockedRef.current) {
-      return false;
-    }
-    isLockedRef.current = true;
-    setIsRunning(true);
-    const failure = await options.operation().then(
-      () => null,
-      error => ({ error }),
+    const outcome = await runTask(() =>
+      options.operation().then(
+        () => ({ isSuccess: true }),
+        error => ({ isSuccess: false, error }),
+      ),
     );
-    isLockedRef.current = false;
-    setIsRunning(false);
-    if (!failure) {
-      return true;
+    if (!outcome || outcome.isSuccess) {
+      return Boolean(outcome);
     }
-    const shouldRetry = await showFailure(failure.error, options);
+    const shouldRetry = await showFailure(outcome.error, options);
     return shouldRetry && runOperation(options);
   }
 

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { FormScreen, TextField } from '../../components';
+import { TextField } from '../../components';
 import { useActions } from '../../hooks/useActions';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { useCaseForm } from '../caseHistory/useCaseForm';
+import { DraftFormScreen } from '../draft/DraftFormScreen';
 import { PhotoField } from '../photo/PhotoField';
 import { MapPinField } from '../property/MapPinField';
 import { NearbyPropertiesCard } from './NearbyPropertiesCard';
@@ -11,8 +12,8 @@ export function SiteFormScreen({ navigation }) {
   const { t } = useTranslation('case');
   const { reportSite } = useActions();
   const position = useWorkspace().getRecentPosition();
-  const { form, onSubmit } = useCaseForm({
-    draftType: 'site',
+  const formProps = useCaseForm({
+    type: 'site',
     defaultValues: {
       lat: position?.lat ?? null,
       lon: position?.lon ?? null,
@@ -27,13 +28,13 @@ export function SiteFormScreen({ navigation }) {
   });
 
   return (
-    <FormScreen
-      form={form}
+    <DraftFormScreen
+      {...formProps}
       schema="SiteInput"
       title={t('site.title')}
+      subject={t('site.subject')}
       submitLabel={t('site.submit')}
       submitIcon="flag-outline"
-      onSubmit={onSubmit}
     >
       <NearbyPropertiesCard />
       <MapPinField isRequired />
@@ -58,6 +59,6 @@ export function SiteFormScreen({ navigation }) {
         inputProps={{ autoCapitalize: 'words' }}
       />
       <PhotoField />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   CheckboxListField,
   RadioListField,
@@ -14,6 +14,7 @@ import {
   listIssuableSummonsTypes,
   NO_PERMIT_REASON,
 } from '../../domain/summonsDefaults';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useProfile } from '../../hooks/useProfile';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
@@ -24,9 +25,6 @@ import { PhotoField } from '../photo/PhotoField';
 import { DeadlineField } from './DeadlineField';
 import { RecipientField } from './RecipientField';
 
-// In less width, at the phone's text size, the name of a type does not fit a segment.
-const MIN_SEGMENTED_WIDTH = 360;
-
 const startsDraft = ({ reasons, photos }) =>
   reasons.length > 0 || photos.length > 0;
 
@@ -35,9 +33,7 @@ function SummonsForm({ property, draft, sourceDocument, initialValues }) {
   const { permissions } = useProfile();
   const settings = useSettings();
   const { verdict } = assessPermits(property, useToday());
-  const { width, fontScale } = useWindowDimensions();
-  const TypeField =
-    width / fontScale < MIN_SEGMENTED_WIDTH ? RadioListField : SegmentedField;
+  const TypeField = useIsNarrow() ? RadioListField : SegmentedField;
   const issuableTypes = listIssuableSummonsTypes(permissions);
   const isPreselected =
     verdict !== 'valid' && !initialValues && !sourceDocument;

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { FormScreen, NumberField, TextField } from '../../components';
+import { NumberField, TextField } from '../../components';
 import { useActions } from '../../hooks/useActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { joinDetails } from '../../i18n/joinDetails';
 import { OccurredAtField } from '../caseHistory/OccurredAtField';
 import { useCaseForm } from '../caseHistory/useCaseForm';
-import { DraftSummary } from '../document/DraftSummary';
+import { DraftFormScreen } from '../draft/DraftFormScreen';
 import { PhotoField } from '../photo/PhotoField';
 import { PropertyLoader } from '../property/PropertyLoader';
 
@@ -14,8 +15,8 @@ function VisitForm({ property }) {
   const { formatPercent } = useFormatters();
   const { clock } = useWorkspace();
   const { recordVisit } = useActions();
-  const { form, onSubmit, isSaved } = useCaseForm({
-    draftType: 'visit',
+  const formProps = useCaseForm({
+    type: 'visit',
     propertyId: property.id,
     defaultValues: {
       occurredAt: new Date(clock.now()).toISOString(),
@@ -27,14 +28,13 @@ function VisitForm({ property }) {
   });
 
   return (
-    <FormScreen
-      form={form}
+    <DraftFormScreen
+      {...formProps}
       schema="VisitInput"
       title={t('visit.title')}
+      subject={joinDetails(property.address, property.parcelRef)}
       submitLabel={t('visit.submit')}
-      onSubmit={onSubmit}
     >
-      <DraftSummary property={property} isSaved={isSaved} />
       <OccurredAtField />
       <NumberField
         name="progressPct"
@@ -57,7 +57,7 @@ function VisitForm({ property }) {
         multiline
       />
       <PhotoField />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }
 

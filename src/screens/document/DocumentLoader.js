@@ -1,5 +1,5 @@
 import { useDocumentQuery } from '../../store/localQueries';
-import { UnavailableRecordScreen } from '../document/UnavailableRecordScreen';
+import { UnavailableRecordScreen } from './UnavailableRecordScreen';
 
 /** Renders the screen that `children(document)` returns, once the document is read. */
 export function DocumentLoader({ documentId, title, children }) {

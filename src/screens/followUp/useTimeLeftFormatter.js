@@ -3,7 +3,7 @@ import { countDaysBetween } from '../../domain/deadline';
 import { useToday } from '../../hooks/useToday';
 
 /** Returns a function that words the time from today to `dueOn`. */
-export function useDeadlineText() {
+export function useTimeLeftFormatter() {
   const { t } = useTranslation('case');
   const today = useToday();
 

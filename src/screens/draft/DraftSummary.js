@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '../../components';
-import { joinDetails } from '../../i18n/joinDetails';
 import { spacing } from '../../theme';
 
-/** The first line of a form: its property, and whether it is saved as a draft. */
-export function DraftSummary({ property, isSaved }) {
+/** The first line of a form: its `subject`, and whether it is saved as a draft. */
+export function DraftSummary({ subject, isSaved }) {
   const { t } = useTranslation('document');
 
   return (
     <View style={styles.row}>
-      <AppText variant="secondary" numberOfLines={1} style={styles.property}>
-        {joinDetails(property.address, property.parcelRef)}
+      <AppText variant="secondary" numberOfLines={1} style={styles.subject}>
+        {subject}
       </AppText>
       {isSaved && <Icon name="checkmark" size={16} color="textSecondary" />}
       {isSaved && <AppText variant="secondary">{t('draft.saved')}</AppText>}
@@ -26,5 +25,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  property: { flex: 1 },
+  subject: { flex: 1 },
 });

@@ -115,9 +115,16 @@ export const files = {
   createUploadPart: async (path, { name, mimeType }) =>
     new File([await readBlob(path)], name, { type: mimeType }),
 
-  async download({ url, path, ...init }) {
+  async download({ url, path, onProgress, ...init }) {
     const response = await network.fetch(url, init);
-    await writeContent(path, await response.blob());
+    const progressReporter = new TransformStream({
+      transform(chunk, controller) {
+        onProgress();
+        controller.enqueue(chunk);
+      },
+    });
+    const body = response.body?.pipeThrough(progressReporter);
+    await writeContent(path, await new Response(body, response).blob());
     return {
       status: response.status,
       contentType: response.headers.get('Content-Type'),

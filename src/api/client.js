@@ -4,7 +4,8 @@ import { createId } from '../domain/id';
 import { serializeJson } from '../domain/text';
 
 const DEFAULT_TIMEOUT_MS = 20000;
-const DOWNLOAD_TIMEOUT_MS = 120000;
+// A case file can take any time on a slow link, so only a stalled download is cut.
+const DOWNLOAD_IDLE_TIMEOUT_MS = 120000;
 
 function createUnexpectedResponseError(status) {
   return new AppError(
@@ -76,7 +77,7 @@ export function createApiClient({
     throw error;
   }
 
-  /** Runs `transfer(signal)`, and converts its failure to the code of the cause. */
+  /** Runs `transfer(signal, restartTimeout)`, and converts its failure to the code of the cause. */
   async function runTransfer(transfer, { timeoutMs, signal }) {
     if (isClosed || signal?.aborted) {
       throw new AppError('request_cancelled', 'The request was cancelled');
@@ -84,14 +85,19 @@ export function createApiClient({
     const controller = new AbortController();
     const abort = () => controller.abort();
     let hasTimedOut = false;
-    const timer = setTimeout(() => {
-      hasTimedOut = true;
-      abort();
-    }, timeoutMs);
+    let timer;
+    function restartTimeout() {
+      clearTimeout(timer);
+      timer = setTimeout(() => {
+        hasTimedOut = true;
+        abort();
+      }, timeoutMs);
+    }
+    restartTimeout();
     signal?.addEventListener('abort', abort);
     activeControllers.add(controller);
     try {
-      return await transfer(controller.signal);
+      return await transfer(controller.signal, restartTimeout);
     } catch (error) {
       if (hasTimedOut) {
         throw new AppError('request_timeout', `No reply in ${timeoutMs} ms`);
@@ -161,7 +167,7 @@ export function createApiClient({
     const partialPath = `${filePath}.${createId()}.partial`;
     try {
       const reply = await runTransfer(
-        transferSignal =>
+        (transferSignal, restartTimeout) =>
           files.download({
             url: serverUrl + path,
             method,
@@ -172,8 +178,9 @@ export function createApiClient({
             body: body && serializeBody(body),
             path: partialPath,
             signal: transferSignal,
+            onProgress: restartTimeout,
           }),
-        { timeoutMs: DOWNLOAD_TIMEOUT_MS, signal },
+        { timeoutMs: DOWNLOAD_IDLE_TIMEOUT_MS, signal },
       );
       if (reply.status !== 200) {
         throwResponseError(

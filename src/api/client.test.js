@@ -132,4 +132,38 @@ describe('download', () => {
     await expect(client.download(request)).rejects.toMatchObject({ code });
     expect(phone.files.size).toBe(0);
   });
+
+  describe('of ten chunks', () => {
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => jest.useRealTimers());
+
+    /** Resolves to the error of the download, or to undefined. */
+    async function downloadChunks(intervalMs) {
+      async function* generateChunks(signal) {
+        for (let index = 0; index < 10; index++) {
+          await new Promise(resolve => setTimeout(resolve, intervalMs));
+          signal.throwIfAborted();
+          yield Uint8Array.of(index);
+        }
+      }
+      const { client } = createClient(async ({ signal }) => ({
+        status: 200,
+        headers: new Headers({ 'Content-Type': 'application/pdf' }),
+        body: generateChunks(signal),
+      }));
+      const outcome = client.download(request).catch(error => error);
+      await jest.runAllTimersAsync();
+      return outcome;
+    }
+
+    test('outlasts the timeout while they keep arriving', async () => {
+      expect(await downloadChunks(100000)).toBeUndefined();
+    });
+
+    test('times out when they stall', async () => {
+      expect(await downloadChunks(130000)).toMatchObject({
+        code: 'request_timeout',
+      });
+    });
+  });
 });

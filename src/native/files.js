@@ -2,11 +2,13 @@ import {
   copyFile,
   DocumentDirectoryPath,
   exists,
+  getFSInfo,
   hash,
   mkdir,
   moveFile,
   readDir,
   readFile,
+  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -17,6 +19,7 @@ const FILE_SCHEME = 'file://';
 // On Android the cause is in the message; on iOS the code is `domain:number`.
 const DISK_FULL = /ENOSPC|No space left|NSCocoaErrorDomain:640\b/;
 const NOT_FOUND = /ENOENT|NSCocoaErrorDomain:(4|260)\b/;
+const MIN_FREE_BYTES = 16 * 1024 * 1024;
 
 /** iOS moves the documents directory on an update, so callers keep only relative paths. */
 export function resolvePath(path) {
@@ -49,15 +52,24 @@ function throwFileError(error) {
   throw error;
 }
 
+/** On a full disk, iOS reports a write as ENOENT, and Android a download as interrupted. */
+async function throwWriteError(error) {
+  const { freeSpace } = await getFSInfo();
+  if (freeSpace < MIN_FREE_BYTES) {
+    throw createFileError('disk_full', error.message, error);
+  }
+  throwFileError(error);
+}
+
 /** Runs `write(absolutePath)` once the parent directory exists. */
 async function writeTo(path, write) {
   const absolutePath = resolvePath(path);
   const parentPath = absolutePath.slice(0, absolutePath.lastIndexOf('/'));
-  await createPrivateDirectory(parentPath).catch(throwFileError);
-  return write(absolutePath).catch(throwFileError);
+  await createPrivateDirectory(parentPath).catch(throwWriteError);
+  return write(absolutePath).catch(throwWriteError);
 }
 
-function read(path, encoding) {
+function readContent(path, encoding) {
   return readFile(resolvePath(path), encoding).catch(throwFileError);
 }
 
@@ -69,7 +81,7 @@ async function getUri(path) {
   return FILE_SCHEME + encodeURI(resolvePath(path));
 }
 
-async function list(directory) {
+async function listEntries(directory) {
   if (!(await exists(resolvePath(directory)))) {
     return [];
   }
@@ -91,7 +103,15 @@ function importFile(uri, path) {
 }
 
 /** react-native-fs downloads only with GET, and discards the body of an error reply. */
-function download({ url, method = 'GET', headers, body, path, signal }) {
+function downloadFile({
+  url,
+  method = 'GET',
+  headers,
+  body,
+  path,
+  signal,
+  onProgress,
+}) {
   return writeTo(path, async absolutePath => {
     if (signal?.aborted) {
       throw new Error(`The download of ${path} was aborted`);
@@ -102,10 +122,20 @@ function download({ url, method = 'GET', headers, body, path, signal }) {
       headers,
       body,
     );
+    let receivedByteCount = 0;
+    task.progress(byteCount => {
+      receivedByteCount = byteCount;
+      onProgress();
+    });
     const cancelTask = () => task.cancel();
     signal?.addEventListener('abort', cancelTask);
     try {
       const { status, headers: replyHeaders } = (await task).info();
+      // The library reports success after a failed write: always on iOS, and on Android for the last chunk.
+      const { size } = await stat(absolutePath);
+      if (size < receivedByteCount) {
+        throw new Error(`${path} has ${size} of ${receivedByteCount} bytes`);
+      }
       return {
         status,
         contentType: new Headers(replyHeaders).get('Content-Type'),
@@ -117,8 +147,8 @@ function download({ url, method = 'GET', headers, body, path, signal }) {
 }
 
 export const files = {
-  readText: path => read(path, 'utf8'),
-  readBytes: async path => toByteArray(await read(path, 'base64')),
+  readText: path => readContent(path, 'utf8'),
+  readBytes: async path => toByteArray(await readContent(path, 'base64')),
   writeText: (path, text) =>
     writeTo(path, absolutePath => writeFile(absolutePath, text, 'utf8')),
   writeBytes: (path, bytes) =>
@@ -126,7 +156,7 @@ export const files = {
       writeFile(absolutePath, fromByteArray(bytes), 'base64'),
     ),
   exists: path => exists(resolvePath(path)),
-  list,
+  list: listEntries,
   move: (from, to) =>
     writeTo(to, absolutePath => moveFile(resolvePath(from), absolutePath)),
   remove: path => removeIfPresent(resolvePath(path)),
@@ -138,5 +168,5 @@ export const files = {
     name,
     type: mimeType,
   }),
-  download,
+  download: downloadFile,
 };

@@ -1,3 +1,4 @@
+import { DeviceEventEmitter } from 'react-native';
 import { nativeModules } from '../../test/fakes/nativeModules';
 import { files } from './files';
 
@@ -6,15 +7,33 @@ const { ReactNativeBlobUtil, ReactNativeFs } = nativeModules;
 const DOWNLOAD = {
   url: 'https://aplomb.example/documents/preview',
   path: 'pdf/a.pdf',
+  onProgress: () => {},
 };
 
 function createNativeError(code, message) {
   return Object.assign(new Error(message), { code });
 }
 
+/** Makes the next download report `byteCount` received bytes, then succeed. */
+function mockDownload(byteCount) {
+  ReactNativeBlobUtil.fetchBlob.mockImplementationOnce(
+    (_options, taskId, ...parameters) =>
+      setTimeout(() => {
+        DeviceEventEmitter.emit('ReactNativeBlobUtilProgress', {
+          taskId,
+          written: byteCount,
+          total: byteCount,
+        });
+        parameters.at(-1)(null, 'path', '', { status: 200, headers: {} });
+      }),
+  );
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   ReactNativeFs.exists.mockResolvedValue(false);
+  ReactNativeFs.getFSInfo.mockResolvedValue({ freeSpace: 1e9 });
+  ReactNativeFs.stat.mockResolvedValue({ size: 100 });
 });
 
 test('a write creates its directory, outside backups', async () => {
@@ -64,6 +83,16 @@ test.each([
     ).rejects.toMatchObject({ code });
   },
 );
+
+test('a write that iOS reports as ENOENT on a full disk is disk_full', async () => {
+  ReactNativeFs.getFSInfo.mockResolvedValue({ freeSpace: 4096 });
+  ReactNativeFs.writeFile.mockRejectedValueOnce(
+    createNativeError('ENOENT', 'ENOENT: no such file or directory'),
+  );
+  await expect(files.writeText('a.json', '{}')).rejects.toMatchObject({
+    code: 'disk_full',
+  });
+});
 
 test.each([
   ['file:///tmp/My%20register.csv', '/tmp/My register.csv'],
@@ -135,6 +164,18 @@ test('a download reports the status and content type, in any letter case', async
     status: 422,
     contentType: 'application/problem+json',
   });
+});
+
+test('a download reports its progress', async () => {
+  const onProgress = jest.fn();
+  mockDownload(100);
+  await files.download({ ...DOWNLOAD, onProgress });
+  expect(onProgress).toHaveBeenCalledTimes(1);
+});
+
+test('a download whose file is shorter than the reply fails', async () => {
+  mockDownload(250);
+  await expect(files.download(DOWNLOAD)).rejects.toThrow('100 of 250 bytes');
 });
 
 test('an abort cancels a download', async () => {

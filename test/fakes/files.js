@@ -79,9 +79,14 @@ export function createFakeFileService(disk, { clock, network }) {
       );
     },
 
-    async download({ url, path, ...init }) {
+    async download({ url, path, onProgress, ...init }) {
       const response = await network.fetch(new Request(url, init));
-      write(path, new Uint8Array(await response.arrayBuffer()));
+      const chunks = [];
+      for await (const chunk of response.body ?? []) {
+        chunks.push(chunk);
+        onProgress();
+      }
+      write(path, new Uint8Array(Buffer.concat(chunks)));
       return {
         status: response.status,
         contentType: response.headers.get('Content-Type'),

@@ -31,7 +31,10 @@ export function createLocation() {
   let lastTimestamp = -Infinity;
 
   function reportFix({ coords, timestamp }) {
-    if (Math.abs(timestamp - lastTimestamp) < MIN_FIX_INTERVAL_MS) {
+    // iOS marks invalid coordinates with a negative accuracy, for which the server refuses a record.
+    const isInvalid = coords.accuracy < 0;
+    const isTooSoon = Math.abs(timestamp - lastTimestamp) < MIN_FIX_INTERVAL_MS;
+    if (isInvalid || isTooSoon) {
       return;
     }
     lastTimestamp = timestamp;

@@ -59,3 +59,16 @@ test('fixes that arrive every second are throttled', () => {
   expect(listener.mock.calls.map(([fix]) => fix.timestamp)).toEqual([0, 4000]);
   stopWatching();
 });
+
+test('a fix with a negative accuracy is ignored', () => {
+  const listener = jest.fn();
+  const stopWatching = createLocation().watchPosition(listener);
+
+  DeviceEventEmitter.emit('geolocationDidChange', {
+    coords: { latitude: 0, longitude: 0, accuracy: -1 },
+    timestamp: 1000,
+  });
+
+  expect(listener).not.toHaveBeenCalled();
+  stopWatching();
+});

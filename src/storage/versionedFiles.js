@@ -1,18 +1,20 @@
 // JSON values in files named `<key>.<version>.json`. A save writes the next version before it
-// removes the previous one, so a kill or a full disk at any step leaves a complete version.
+// removes earlier ones, so a kill or a full disk at any step leaves a complete version.
 
 const FILE_NAME = /^(.+)\.(\d+)\.json$/;
+
+// The file library cannot fsync. Android and iOS write a file to storage well within this time.
+const FLUSH_DELAY_MS = 60000;
 
 async function listVersions(files, directory) {
   const entries = await files.list(directory);
   return entries
-    .map(entry => FILE_NAME.exec(entry.name))
-    .filter(Boolean)
-    .map(([name, key, version]) => ({
-      path: `${directory}/${name}`,
-      key,
-      version: Number(version),
-    }))
+    .filter(entry => FILE_NAME.test(entry.name))
+    .map(({ name, modifiedAt }) => {
+      const [, key, version] = FILE_NAME.exec(name);
+      const path = `${directory}/${name}`;
+      return { path, key, version: Number(version), modifiedAt };
+    })
     .sort((first, second) => first.version - second.version);
 }
 
@@ -25,6 +27,19 @@ async function removeVersions(files, versions) {
   for (const { path } of versions) {
     await files.remove(path);
   }
+}
+
+/**
+ * A loss of power can empty every file that is not flushed yet. So besides the latest version, this
+ * keeps the newest flushed one, and the oldest unflushed one, which will replace that.
+ */
+function listObsoleteVersions(versions) {
+  const flushedBefore = versions.at(-1).modifiedAt - FLUSH_DELAY_MS;
+  const flushedIndex = versions.findLastIndex(
+    version => version.modifiedAt < flushedBefore,
+  );
+  const keptIndexes = [flushedIndex, flushedIndex + 1, versions.length - 1];
+  return versions.filter((_version, index) => !keptIndexes.includes(index));
 }
 
 /** Returns undefined for a file whose write was interrupted. */
@@ -58,7 +73,8 @@ export async function writeVersionedFile(files, directory, key, value) {
     character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
   await files.writeText(`${directory}/${key}.${version}.json`, text);
-  await removeVersions(files, previousVersions);
+  const versions = await listKeyVersions(files, directory, key);
+  await removeVersions(files, listObsoleteVersions(versions));
 }
 
 export async function removeVersionedFile(files, directory, key) {

@@ -1,11 +1,12 @@
 import { IMPORT_TIMEOUT_MS, postImport } from '../api/imports';
 import { createId } from '../domain/id';
+import { getCacheDirectory } from '../storage/fileCache';
 import { remoteApi } from './remoteApi';
 
 /** The picker's URI can be a provider's, which only a copy makes readable for the upload. */
 async function uploadFile({ services, directory, client }, file, signal) {
   const id = createId();
-  const path = `${directory}/transfers/${id}`;
+  const path = `${getCacheDirectory(directory)}/${id}.import`;
   try {
     await services.files.importFile(file.uri, path);
     const filePart = await services.files.createUploadPart(path, {

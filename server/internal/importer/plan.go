@@ -2,6 +2,7 @@ package importer
 
 import (
 	"cmp"
+	"encoding/binary"
 	"math"
 
 	"github.com/google/uuid"
@@ -39,6 +40,7 @@ type plan struct {
 	permits       []*plannedPermit
 	samples       []openapi.ImportSample
 	geocodedCount int
+	lastID        uuid.UUID
 
 	propertiesByParcel map[string]*plannedProperty
 	permitsByKey       map[permitKey]*plannedPermit
@@ -63,6 +65,7 @@ func planFile(data []byte, mapping openapi.ImportMapping, loadStored func([]reco
 		statusValues:       statusValues,
 		findings:           findings,
 		stored:             stored,
+		lastID:             uuid.Must(uuid.NewV7()),
 		samples:            []openapi.ImportSample{},
 		propertiesByParcel: make(map[string]*plannedProperty, len(records)),
 		permitsByKey:       map[permitKey]*plannedPermit{},
@@ -88,7 +91,7 @@ func (plan *plan) addRecord(record record) {
 		case planned.stored != nil:
 			planned.id = planned.stored.ID
 		case record.property.Address != "":
-			planned.id = newID()
+			planned.id = plan.takeID()
 		case plan.file.has(openapi.ImportFieldAddress):
 			plan.reject(record.rowIndex, openapi.ImportFieldAddress, openapi.ImportProblemCodeValueMissing)
 			return
@@ -172,9 +175,12 @@ func (planned *plannedProperty) isPinned() bool {
 	return planned.fields.Lat != nil || planned.stored != nil && planned.stored.Lat != nil
 }
 
-// newID returns time-ordered IDs, which keep a bulk insert at the end of each index.
-func newID() uuid.UUID {
-	return uuid.Must(uuid.NewV7())
+// takeID counts up from one version 7 UUID. Consecutive IDs keep a bulk insert at the end of each index, and take
+// 8 bytes less than random ones in a compressed download.
+func (plan *plan) takeID() uuid.UUID {
+	counter := plan.lastID[12:]
+	binary.BigEndian.PutUint32(counter, binary.BigEndian.Uint32(counter)+1)
+	return plan.lastID
 }
 
 func (plan *plan) buildReport() openapi.ImportReport {

@@ -39,7 +39,7 @@ func (plan *plan) addPermit(record record, propertyID uuid.UUID) *openapi.Permit
 	if stored != nil {
 		planned.id = stored.ID
 	} else {
-		planned.id = newID()
+		planned.id = plan.takeID()
 	}
 	plan.permitsByKey[key] = planned
 	plan.permits = append(plan.permits, planned)

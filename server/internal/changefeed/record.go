@@ -4,6 +4,7 @@ package changefeed
 import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"aplomb/server/internal/database"
 )
@@ -39,19 +40,29 @@ func (t OwnedType) getAudienceID(officerID uuid.UUID) uuid.UUID { return officer
 
 // Record marks the entities as changed by the transaction tx, for every officer.
 func Record(tx *gorm.DB, entityType SharedType, entityIDs ...uuid.UUID) error {
-	return upsertChanges(tx, entityType, uuid.Nil, entityIDs)
+	return upsertChanges(tx, entityType, uuid.Nil, selectIDs(entityIDs))
+}
+
+// RecordUpdate runs update, which must return the ID of each row, and records those entities in the same statement.
+func RecordUpdate(tx *gorm.DB, entityType SharedType, update clause.Expr) error {
+	return upsertChanges(tx, entityType, uuid.Nil, update)
 }
 
 // RecordOwned marks the entities as changed by the transaction tx, for the officer officerID.
 func RecordOwned(tx *gorm.DB, entityType OwnedType, officerID uuid.UUID, entityIDs ...uuid.UUID) error {
-	return upsertChanges(tx, entityType, officerID, entityIDs)
+	return upsertChanges(tx, entityType, officerID, selectIDs(entityIDs))
 }
 
-func upsertChanges(tx *gorm.DB, entityType EntityType, audienceID uuid.UUID, entityIDs []uuid.UUID) error {
+func selectIDs(ids database.UUIDs) clause.Expr {
+	return gorm.Expr("SELECT DISTINCT unnest(?::uuid[])", ids)
+}
+
+func upsertChanges(tx *gorm.DB, entityType EntityType, audienceID uuid.UUID, entityIDs clause.Expr) error {
 	// The sort gives concurrent transactions one lock order.
 	return tx.Exec(`
+		WITH entities (entity_id) AS (?)
 		INSERT INTO changes (entity_type, audience_id, entity_id)
-		SELECT ?, ?, entity_id FROM (SELECT DISTINCT unnest(?::uuid[]) AS entity_id) AS entities ORDER BY entity_id
+		SELECT ?, ?, entity_id FROM entities ORDER BY entity_id
 		ON CONFLICT (entity_id, entity_type, audience_id) DO UPDATE SET transaction_id = excluded.transaction_id`,
-		entityType.getName(), audienceID, database.UUIDs(entityIDs)).Error
+		entityIDs, entityType.getName(), audienceID).Error
 }

@@ -68,11 +68,8 @@ func ListCaseIDs(tx *gorm.DB, id uuid.UUID) ([]uuid.UUID, error) {
 
 // IncrementHistoryRevision tells the phones that the case history of each property in ids has changed.
 func IncrementHistoryRevision(tx *gorm.DB, ids ...uuid.UUID) error {
-	err := tx.Model(&Property{}).Where("id IN ?", ids).Update("history_revision", gorm.Expr("history_revision + 1")).Error
-	if err != nil {
-		return err
-	}
-	return changefeed.Record(tx, changefeed.Property, ids...)
+	return changefeed.RecordUpdate(tx, changefeed.Property,
+		gorm.Expr("UPDATE properties SET history_revision = history_revision + 1 WHERE id IN ? RETURNING id", ids))
 }
 
 // findReferencedRow is FindRow for an ID in the request body's field, so a missing row is a 422.

@@ -2,7 +2,6 @@ package account
 
 import (
 	"context"
-	"errors"
 	"net/http"
 	"time"
 
@@ -11,6 +10,7 @@ import (
 
 	"aplomb/server/internal/audit"
 	"aplomb/server/internal/auth"
+	"aplomb/server/internal/database"
 	"aplomb/server/internal/officer"
 	"aplomb/server/internal/openapi"
 	"aplomb/server/internal/problem"
@@ -45,11 +45,7 @@ func (s *Service) setRevocation(ctx context.Context, actor officer.Actor, device
 	if deviceID == actor.DeviceID {
 		return openapi.Officer{}, errCurrentDevice
 	}
-	var device officer.Device
-	err := s.db.WithContext(ctx).Take(&device, "id = ?", deviceID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		err = problem.NotFound("device", deviceID)
-	}
+	device, err := database.FindByID[officer.Device](s.db.WithContext(ctx), "device", deviceID)
 	if err != nil {
 		return openapi.Officer{}, err
 	}

@@ -4,7 +4,6 @@ package audit
 import (
 	"crypto/sha256"
 	"encoding/hex"
-	"encoding/json"
 	"fmt"
 	"time"
 
@@ -84,13 +83,4 @@ func Append(tx *gorm.DB, entry Entry) error {
 func HashBytes(data []byte) string {
 	sum := sha256.Sum256(data)
 	return hex.EncodeToString(sum[:])
-}
-
-// HashJSON returns the SHA-256 of value's JSON encoding.
-func HashJSON(value any) (string, error) {
-	encoded, err := json.Marshal(value)
-	if err != nil {
-		return "", fmt.Errorf("encode %T for hashing: %w", value, err)
-	}
-	return HashBytes(encoded), nil
 }

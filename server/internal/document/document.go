@@ -2,16 +2,15 @@
 package document
 
 import (
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
 	"gorm.io/gorm"
 
+	"aplomb/server/internal/database"
 	"aplomb/server/internal/followup"
 	"aplomb/server/internal/openapi"
-	"aplomb/server/internal/problem"
 	"aplomb/server/internal/settingscache"
 )
 
@@ -59,12 +58,7 @@ func (Row) TableName() string { return "documents" }
 
 // FindRow returns the document id, or a 404 problem.
 func FindRow(tx *gorm.DB, id uuid.UUID) (Row, error) {
-	var row Row
-	err := tx.Take(&row, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, problem.NotFound("document", id)
-	}
-	return row, err
+	return database.FindByID[Row](tx, "document", id)
 }
 
 // ToAPI returns the document as it stands on the date today.

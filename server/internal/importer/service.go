@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"aplomb/server/internal/audit"
+	"aplomb/server/internal/database"
 	"aplomb/server/internal/jobs"
 	"aplomb/server/internal/objectstore"
 	"aplomb/server/internal/officer"
@@ -203,10 +204,5 @@ func (service *Service) readObject(ctx context.Context, row Import) ([]byte, err
 }
 
 func findImport(tx *gorm.DB, id uuid.UUID) (Import, error) {
-	var row Import
-	err := tx.Take(&row, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, problem.NotFound("import", id)
-	}
-	return row, err
+	return database.FindByID[Import](tx, "import", id)
 }

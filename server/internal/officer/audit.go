@@ -20,9 +20,3 @@ func (a Actor) NewAuditEntry(entityType, entityID, action string, at time.Time) 
 	}
 	return entry
 }
-
-// HashRequest returns the value of a request_hash column: it is equal only for the same input from the same officer.
-func (a Actor) HashRequest(input any) ([]byte, error) {
-	hash, err := audit.HashJSON([]any{a.ID, input})
-	return []byte(hash), err
-}

@@ -2,15 +2,14 @@
 package officer
 
 import (
-	"errors"
 	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"aplomb/server/internal/database"
 	"aplomb/server/internal/openapi"
-	"aplomb/server/internal/problem"
 )
 
 // Officer is a row of the officers table.
@@ -32,12 +31,7 @@ type Officer struct {
 
 // Find returns the officer with the given ID, or a 404 problem.
 func Find(tx *gorm.DB, id uuid.UUID) (Officer, error) {
-	var row Officer
-	err := tx.Take(&row, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, problem.NotFound("officer", id)
-	}
-	return row, err
+	return database.FindByID[Officer](tx, "officer", id)
 }
 
 // NormalizeEmail returns the form in which addresses are stored and compared.

@@ -3,7 +3,6 @@ package photo
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -13,7 +12,6 @@ import (
 	"aplomb/server/internal/database"
 	"aplomb/server/internal/objectstore"
 	"aplomb/server/internal/openapi"
-	"aplomb/server/internal/problem"
 	"aplomb/server/internal/record"
 )
 
@@ -34,12 +32,7 @@ type photoRow struct {
 func (photoRow) TableName() string { return "photos" }
 
 func findRow(tx *gorm.DB, id uuid.UUID) (photoRow, error) {
-	var row photoRow
-	err := tx.Take(&row, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, problem.NotFound("photo", id)
-	}
-	return row, err
+	return database.FindByID[photoRow](tx, "photo", id)
 }
 
 // GetObjectKey includes the hash, so that other bytes sent under the same ID cannot take the key.

@@ -2,7 +2,6 @@ package property
 
 import (
 	"context"
-	"errors"
 	"net/http"
 	"reflect"
 	"strings"
@@ -108,12 +107,7 @@ func (s *Service) writePermit(ctx context.Context, propertyID uuid.UUID, write f
 }
 
 func findPermit(tx *gorm.DB, id uuid.UUID) (Permit, error) {
-	var row Permit
-	err := tx.Take(&row, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, problem.NotFound("permit", id)
-	}
-	return row, err
+	return database.FindByID[Permit](tx, "permit", id)
 }
 
 func requireRegisteredProperty(tx *gorm.DB, propertyID uuid.UUID) error {

@@ -45,12 +45,7 @@ type Property struct {
 
 // FindRow returns the row with the given ID, or a 404 problem.
 func FindRow(tx *gorm.DB, id uuid.UUID) (Property, error) {
-	var row Property
-	err := tx.Take(&row, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, problem.NotFound("property", id)
-	}
-	return row, err
+	return database.FindByID[Property](tx, "property", id)
 }
 
 // ListCaseIDs returns the IDs whose records form the case history of the property id: first the property

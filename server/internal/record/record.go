@@ -47,10 +47,10 @@ const (
 	ActionOpened      = "opened"
 )
 
-// HashRequest returns the value that tells a replay of request from another use of its ID.
-// A record stores it as the requestHash member of its content.
+// HashRequest returns Actor.HashRequest as the requestHash member of a record's content.
 func HashRequest(actor officer.Actor, request any) (string, error) {
-	return audit.HashJSON([]any{actor.ID, request})
+	hash, err := actor.HashRequest(request)
+	return string(hash), err
 }
 
 // IsReplay reports whether the record id exists with requestHash. Any other record with that ID is a 409.
@@ -90,20 +90,6 @@ func (t Table) ConvertInsertError(err error) error {
 		return problem.ErrIDConflict
 	}
 	return err
-}
-
-// Convert copies the members that source and Target share in JSON. The generated types of one
-// record repeat its members instead of embedding them.
-func Convert[Target any](source any) (Target, error) {
-	var target Target
-	encoded, err := json.Marshal(source)
-	if err == nil {
-		err = json.Unmarshal(encoded, &target)
-	}
-	if err != nil {
-		return target, fmt.Errorf("convert %T to %T: %w", source, target, err)
-	}
-	return target, nil
 }
 
 // ListContents decodes the content of each row of table that query selects. The result is never nil.

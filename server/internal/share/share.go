@@ -10,11 +10,11 @@ import (
 	"gorm.io/gorm"
 
 	"aplomb/server/internal/audit"
+	"aplomb/server/internal/database"
 	"aplomb/server/internal/document"
 	"aplomb/server/internal/documentpdf"
 	"aplomb/server/internal/officer"
 	"aplomb/server/internal/openapi"
-	"aplomb/server/internal/problem"
 	"aplomb/server/internal/record"
 )
 
@@ -153,12 +153,7 @@ func (s *Service) Open(ctx context.Context, token string) (number string, data [
 }
 
 func findRow(tx *gorm.DB, id uuid.UUID) (shareRow, error) {
-	var row shareRow
-	err := tx.Take(&row, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, problem.NotFound("share", id)
-	}
-	return row, err
+	return database.FindByID[shareRow](tx, "share", id)
 }
 
 func (s *Service) convertRow(row shareRow) openapi.Share {

@@ -9,14 +9,6 @@ import (
 	"aplomb/server/internal/problem"
 )
 
-// GetValue returns the value of an optional member, or its zero value when it is absent.
-func GetValue[Value any](pointer *Value) Value {
-	if pointer == nil {
-		return *new(Value)
-	}
-	return *pointer
-}
-
 // FindPhotoReference returns the index of the photo photoID in references, or -1.
 func FindPhotoReference(references openapi.PhotoReferences, photoID openapi.ID) int {
 	return slices.IndexFunc(references, func(reference openapi.PhotoReference) bool { return reference.ID == photoID })

@@ -15,6 +15,8 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { useOfficersQuery, useZonesQuery } from '../../store/listQueries';
 import { useAssignmentActions } from './useAssignmentActions';
 
+const MAX_NAME_COUNT = 3;
+
 function CoveragePill({ unassignedCount }) {
   const { t } = useTranslation('officer');
   return unassignedCount > 0 ? (
@@ -39,13 +41,16 @@ function ZoneCard({ zone, officers, onPress }) {
     .map(({ active, fullName }) =>
       active ? fullName : t('assignments.deactivatedOfficer', { fullName }),
     );
+  const unlistedCount = officerNames.length - MAX_NAME_COUNT;
   return (
     <RowCard
       icon="map-outline"
       title={t('assignments.zone', { zone: zone.name })}
       subtitle={joinDetails(
         t('propertyCount', { count: zone.propertyCount }),
-        officerNames.join(', '),
+        officerNames.slice(0, MAX_NAME_COUNT).join(', '),
+        unlistedCount > 0 &&
+          t('assignments.otherOfficers', { count: unlistedCount }),
       )}
       accessory={<CoveragePill unassignedCount={zone.unassignedCount} />}
       onPress={onPress}

@@ -2,6 +2,7 @@ package audit
 
 import (
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -16,21 +17,22 @@ type EditableTable struct {
 	// EntityType is that of an entry about one row, whose details give the revision. An entry of another type
 	// covers the remaining revisions whose updated_at equals its time.
 	EntityType string
-	// auditedColumns must never change, or the existing entries no longer match.
+	// auditedColumns must never change, or the existing entries no longer match. Adding 0 to a float
+	// turns -0 into 0, as edit_history does.
 	auditedColumns string
 }
 
 // The editable tables.
 var (
-	Properties = EditableTable{"properties", "property", `parcel_ref, address, lat, lon, zone, surface_m2, progress_pct,
+	Properties = EditableTable{"properties", "property", `parcel_ref, address, lat + 0, lon + 0, zone, surface_m2 + 0, progress_pct,
 		owner_name, owner_phone, developer_name, description, registration, merged_into_id, assigned_officer_ids`}
-	Permits  = EditableTable{"permits", "permit", "property_id, permit_no, status, issued_on, expires_on, authorised_surface_m2"}
+	Permits  = EditableTable{"permits", "permit", "property_id, permit_no, status, issued_on, expires_on, authorised_surface_m2 + 0"}
 	Officers = EditableTable{"officers", "officer", "email, full_name, badge_no, role, active, signature_url, auth_issuer, auth_subject"}
 )
 
 // BuildHashAggregate returns the SQL aggregate that hashes a set of the table's revisions.
 func (t EditableTable) BuildHashAggregate() string {
-	rowHash := "sha256(convert_to(jsonb_build_array(id, revision, " + t.auditedColumns + ")::text, 'UTF8'))"
+	rowHash := "sha256(convert_to(json_build_array(id, revision, " + t.auditedColumns + ")::text, 'UTF8'))"
 	return "encode(sha256(string_agg(" + rowHash + ", '' ORDER BY id)), 'hex')"
 }
 
@@ -39,6 +41,8 @@ func (entry *Entry) AddRevisionHash(tx *gorm.DB, table EditableTable, ids ...uui
 	if len(ids) == 0 {
 		return nil
 	}
+	// pgx truncates updated_at to microseconds, where PostgreSQL would round the time in the entry.
+	entry.At = entry.At.Truncate(time.Microsecond)
 	var hash string
 	query := "SELECT " + table.BuildHashAggregate() + " FROM " + table.Name + " WHERE id IN (SELECT unnest(?::uuid[]))"
 	if err := tx.Raw(query, database.UUIDs(ids)).Row().Scan(&hash); err != nil {

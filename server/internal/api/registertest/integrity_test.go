@@ -1,14 +1,18 @@
 package registertest
 
 import (
+	"encoding/json"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"aplomb/server/internal/importer"
 	"aplomb/server/internal/integrity"
+	"aplomb/server/internal/openapi"
 )
 
 const registerHeader = "parcel,address,zone,progress,permit no,status,issued on,expires on"
@@ -21,7 +25,7 @@ func (f fixture) editRegister() {
 	f.Supervisor.Post("/assignments", fields{"officerId": f.Control.Officer.ID, "action": "assign", "zone": "UB"}).RequireStatus(http.StatusOK)
 
 	propertyID, permitID, siteID := uuid.New(), uuid.New(), uuid.New()
-	f.Supervisor.Post("/properties", fields{"id": propertyID, "parcelRef": "B-1", "address": "1 Oak Street"}).RequireStatus(http.StatusCreated)
+	f.Supervisor.Post("/properties", fields{"id": propertyID, "parcelRef": "B-1", "address": "1 Oak Street", "lat": json.Number("-0.0"), "lon": 5}).RequireStatus(http.StatusCreated)
 	f.Supervisor.Put("/properties/"+propertyID.String(), fields{"revision": 1, "parcelRef": "B-1", "address": "1 Oak Street", "surfaceM2": 0.1}).RequireStatus(http.StatusOK)
 	f.Supervisor.Post("/permits", fields{"id": permitID, "propertyId": propertyID, "permitNo": "PC-3", "status": "pending"}).RequireStatus(http.StatusCreated)
 	f.Supervisor.Put("/permits/"+permitID.String(), fields{"revision": 1, "permitNo": "PC-4", "status": "pending"}).RequireStatus(http.StatusOK)
@@ -39,6 +43,20 @@ func TestVerificationPassesAfterEveryTypeOfEdit(t *testing.T) {
 	f.editRegister()
 
 	_, err := integrity.Verify(t.Context(), f.DB, nil)
+
+	assert.NoError(t, err)
+}
+
+func TestVerificationPassesAfterAnImportTimedInNanoseconds(t *testing.T) {
+	f := newFixture(t)
+	f.AuditInsertedRows()
+	registerImporter := importer.Importer{DB: f.DB, Now: func() time.Time { return startTime.Add(999 * time.Nanosecond) }}
+	_, err := registerImporter.Apply(t.Context(), importer.Request{
+		ID: uuid.New(), Data: joinLines("parcel,address,lat,lon", "A-1,1 Elm Street,43.3,5.37"), OnProgress: func(openapi.ImportProgress) {},
+	})
+	require.NoError(t, err)
+
+	_, err = integrity.Verify(t.Context(), f.DB, nil)
 
 	assert.NoError(t, err)
 }

@@ -14,6 +14,9 @@ import (
 	"aplomb/server/internal/problem"
 )
 
+// minCompressedBytes exempts a response of one record: it fits in a packet or two, and a compressor takes 1 MB.
+const minCompressedBytes = 2048
+
 // Handler implements the operations of openapi.yaml, one embedded struct per area.
 type Handler struct {
 	*CoreHandler
@@ -68,7 +71,7 @@ func NewRouter(handler Handler, httpConfig config.HTTP, now func() time.Time) (h
 	})
 
 	// Photos, PDFs and archives are already compressed.
-	compress, err := gzhttp.NewWrapper(gzhttp.ContentTypes([]string{gin.MIMEJSON}), gzhttp.EnableZstd(false))
+	compress, err := gzhttp.NewWrapper(gzhttp.ContentTypes([]string{gin.MIMEJSON}), gzhttp.EnableZstd(false), gzhttp.MinSize(minCompressedBytes))
 	if err != nil {
 		return nil, err
 	}

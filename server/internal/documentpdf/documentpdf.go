@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -44,6 +45,8 @@ func FilterPending(tx *gorm.DB) *gorm.DB {
 func (s *Service) NewJob() jobs.Job {
 	// A batch per poll paces the work, so that a burst of documents does not compete with its own PDFs.
 	const batchSize, pollInterval = 100, 5 * time.Second
+	// A render leaves 7 MB of garbage, so the job makes one at a time to keep the peak of the heap low.
+	var renderMutex sync.Mutex
 	return jobs.Job{
 		Type:         "document:pdf",
 		PollInterval: pollInterval,
@@ -52,6 +55,8 @@ func (s *Service) NewJob() jobs.Job {
 			return ids, err
 		},
 		Handle: func(ctx context.Context, id string) error {
+			renderMutex.Lock()
+			defer renderMutex.Unlock()
 			_, err := s.Read(ctx, uuid.MustParse(id))
 			return record.IgnoreNotFound(err)
 		},

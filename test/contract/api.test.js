@@ -1,6 +1,6 @@
 import { createApiClient } from '../../src/api/client';
 import { createHub } from '../../src/api/hub';
-import { postPhoto } from '../../src/api/records';
+import { postPhoto, postRecord } from '../../src/api/records';
 import constraints from '../../src/domain/constraints.gen.json';
 import { addDays } from '../../src/domain/deadline';
 import { createId } from '../../src/domain/id';
@@ -8,6 +8,7 @@ import {
   createDocumentItems,
   createSignatureRequestItems,
 } from '../../src/sync/outboxItems';
+import { createFakePhone } from '../fakes/phone';
 import {
   createIssue,
   createSiteInput,
@@ -16,6 +17,7 @@ import {
 } from '../fixtures/records';
 import { readFeed, signInClient } from '../support/apiClients';
 import { BACKEND_START_TIMEOUT_MS, BACKENDS } from '../support/backends';
+import { loadFormat1 } from '../support/loadFormat1';
 import { waitUntil } from '../support/waitUntil';
 
 // What the app relies on, asserted of both implementations so that they cannot drift apart.
@@ -613,5 +615,20 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
 
       expect(notifications).toMatchObject([{ documentId: id }]);
     });
+  });
+
+  test('the requests in an outbox of the first release are accepted', async () => {
+    const requests = await loadFormat1(createFakePhone(backend));
+    const acceptedIds = [];
+
+    for (const { id, path, body, photoBytes } of requests) {
+      const client = path === '/compliance' ? compliance : sworn;
+      const record = await (photoBytes
+        ? postPhoto(client, JSON.parse(body), new File([photoBytes], id))
+        : postRecord(client, { id, path, body }));
+      acceptedIds.push(record.id);
+    }
+
+    expect(acceptedIds).toHaveLength(12);
   });
 });

@@ -2,7 +2,7 @@ import { PrinterError } from '../../src/printing/printerError';
 import { decodeEscPos, extractText } from './decodeEscPos';
 import { drawPaper } from './drawPaper';
 
-export const FAKE_PRINTERS = [
+const FAKE_PRINTERS = [
   { address: 'classic:00:11:22:33:44:58', name: 'MTP-58', isPaired: true },
   { address: 'classic:00:11:22:33:44:80', name: 'RPP-80', isPaired: true },
   { address: 'ble:00:11:22:33:44:21', name: 'PT-210', isPaired: false },

@@ -142,17 +142,17 @@ function createAppeal({ document, settings, t }) {
 }
 
 function createSignatories({ document, t }) {
-  const describe = officer =>
+  const createBadgeLine = officer =>
     createText(`${t(`common:roles.${officer.role}`)} ${officer.badgeNo}`);
   const { officer, photos, preparedBy, signatureUrl } = document;
   return [
     photos?.length > 0 && createText(t('photoCount', { count: photos.length })),
     preparedBy && [
       createField(t('preparedBy'), preparedBy.fullName),
-      describe(preparedBy),
+      createBadgeLine(preparedBy),
     ],
     createText(officer.fullName, BOLD),
-    describe(officer),
+    createBadgeLine(officer),
     signatureUrl && { kind: 'signature', dataUrl: signatureUrl },
   ];
 }

@@ -19,7 +19,7 @@ beforeEach(async () => {
   app = await startApp(api, 'sworn');
 });
 
-const issue = options =>
+const issueDocument = options =>
   app.actions.issueDocument(createIssue(property, options));
 const readProperty = () => app.read('property', property.id);
 
@@ -29,7 +29,7 @@ async function issueAsColleague(target, options) {
 }
 
 /** Subscribes as a mounted screen does, and returns a function that gives the current data. */
-function subscribe(endpointName, argument) {
+function subscribeToQuery(endpointName, argument) {
   const { store } = app.runtime.session.getOfficerStore();
   const endpoint = localQueries.endpoints[endpointName];
   store.dispatch(endpoint.initiate(argument));
@@ -56,17 +56,17 @@ describe('offline', () => {
   });
 
   test('a Work Stoppage Order stops the work until it is lifted', async () => {
-    const stoppage = await issue({ type: 'stoppage' });
+    const stoppage = await issueDocument({ type: 'stoppage' });
     const stopped = await readProperty();
 
-    await issue({ type: 'lifting', liftedSummonsId: stoppage.id });
+    await issueDocument({ type: 'lifting', liftedSummonsId: stoppage.id });
 
     expect(stopped.workStopped).toBe(true);
     expect((await readProperty()).workStopped).toBe(false);
   });
 
   test('a print makes the summons printed', async () => {
-    const { id } = await issue();
+    const { id } = await issueDocument();
 
     await app.actions.recordDocumentEvent({
       propertyId: property.id,
@@ -78,9 +78,11 @@ describe('offline', () => {
   });
 
   test('a correction shows on the original', async () => {
-    const original = await issue();
+    const original = await issueDocument();
 
-    const correction = await issue({ correctedDocumentId: original.id });
+    const correction = await issueDocument({
+      correctedDocumentId: original.id,
+    });
 
     expect(await app.read('document', original.id)).toMatchObject({
       correctedById: correction.id,
@@ -96,9 +98,9 @@ describe('offline', () => {
 
   test('follow-ups are sorted by their extended deadline, without the closed ones', async () => {
     const [extended, open, complied] = [
-      await issue({ deadlineDays: 5 }),
-      await issue(),
-      await issue(),
+      await issueDocument({ deadlineDays: 5 }),
+      await issueDocument(),
+      await issueDocument(),
     ];
     const followUp = { propertyId: property.id, note: 'Agreed on site.' };
 
@@ -122,8 +124,8 @@ describe('offline', () => {
   });
 
   test('a summons becomes overdue on an open screen when the date passes', async () => {
-    await issue();
-    const getFollowUps = subscribe('followUps');
+    await issueDocument();
+    const getFollowUps = subscribeToQuery('followUps');
 
     app.phone.clockOffsetMs = 17 * 86400000;
 
@@ -136,7 +138,7 @@ describe('offline', () => {
       createIssue(property, { type: 'signatureRequest' }),
     );
 
-    const report = await issue({
+    const report = await issueDocument({
       type: 'report',
       signatureRequestId: request.id,
     });
@@ -151,7 +153,7 @@ describe('offline', () => {
 test('a refused Work Stoppage Order does not stop the work', async () => {
   api.refuse(({ route }) => route === 'POST /summonses', 403, 'role_forbidden');
 
-  await issue({ type: 'stoppage' });
+  await issueDocument({ type: 'stoppage' });
 
   expect((await readProperty()).workStopped).toBe(false);
 });
@@ -166,7 +168,7 @@ test("the server's stoppage flag holds while the history is not cached", async (
 });
 
 test('a document is found by its final number and by its provisional one', async () => {
-  const { id, number, provisionalNumber } = await issue();
+  const { id, number, provisionalNumber } = await issueDocument();
 
   expect(
     (await app.read('search', number.toLowerCase())).documents,
@@ -193,7 +195,7 @@ test("an opened property's history is downloaded, and again when it changes", as
   const other = api.addProperty();
   await issueAsColleague(other);
   await app.syncNow();
-  const getHistory = subscribe('caseHistory', other.id);
+  const getHistory = subscribeToQuery('caseHistory', other.id);
   await waitUntil(() => getHistory()?.isCurrent);
 
   await issueAsColleague(other);

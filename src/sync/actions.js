@@ -19,7 +19,11 @@ import {
 
 const NUMBER_TIMEOUT_MS = 3000;
 
-/** Creates what an officer can do without the server. `docs/sync.md` lists the arguments. */
+/**
+ * Creates what an officer can do without the server. A queued action takes the API's input, with
+ * local `photos`, and adds the time, position and device. It resolves to the local record, and a
+ * second call with the same `id` queues nothing.
+ */
 export function createActions(context, { drafts, uploader, getOrigin }) {
   const { database, officerId, clock, observer } = context;
   // A failed item can be retried or ended, and one of the two must win.
@@ -56,6 +60,7 @@ export function createActions(context, { drafts, uploader, getOrigin }) {
     return record;
   }
 
+  /** `argument` is `{draft, content}`, where `content` is a `DocumentDraft`. The draft need not be saved. */
   async function issueDocument(argument) {
     const { id } = await commitDraft(createDocumentItems, argument);
     await waitAtMost(uploader.sendRecords(), NUMBER_TIMEOUT_MS);
@@ -78,6 +83,7 @@ export function createActions(context, { drafts, uploader, getOrigin }) {
     return event;
   }
 
+  /** Abandons the failed document `id`, and resolves to a draft of it under new IDs. */
   async function copyToDraft(id) {
     const { status, draft } = await getItem(database, id);
     let copy = drafts.list().find(candidate => candidate.copiedFromId === id);

@@ -5,7 +5,7 @@ import { createCorrectedClock } from './correctedClock';
 
 const DAY_MS = 86400000;
 
-/** The server and the phone both read `time`; `advance` moves both. */
+/** The server and the phone both read `time`; `advanceTime` moves both. */
 async function startAt(time) {
   let offsetMs = Date.parse(time) - Date.now();
   const api = createFakeApi({ clock: { now: () => Date.now() + offsetMs } });
@@ -15,11 +15,11 @@ async function startAt(time) {
   await app.signIn('control');
   await app.waitForSync();
 
-  function advance(durationMs) {
+  function advanceTime(durationMs) {
     offsetMs += durationMs;
     app.phone.clockOffsetMs += durationMs;
   }
-  return { api, app, property, advance };
+  return { api, app, property, advanceTime };
 }
 
 test('a phone that is days off issues with the server time, also offline after a restart', async () => {
@@ -47,11 +47,11 @@ test("the send-time header carries the phone's own clock, so the server sees the
 });
 
 test('an issue on 31 December that syncs in January keeps its dates and takes a number of the new year', async () => {
-  const { app, property, advance } = await startAt('2026-12-31T22:30:00Z');
+  const { app, property, advanceTime } = await startAt('2026-12-31T22:30:00Z');
   app.phone.setOnline(false);
   const { id } = await app.actions.issueDocument(createIssue(property));
 
-  advance(2 * DAY_MS);
+  advanceTime(2 * DAY_MS);
   app.phone.setOnline(true);
   await app.waitForSync();
 

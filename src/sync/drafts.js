@@ -19,10 +19,10 @@ export async function openDrafts({
   const draftsById = new Map();
   const enqueue = createSerialQueue();
 
-  const list = () => [...draftsById.values()];
+  const listDrafts = () => [...draftsById.values()];
   const isIssued = async id => (await getItem(database, id)) !== null;
 
-  async function save(draft) {
+  async function saveDraft(draft) {
     // An autosave can arrive after the issue that ended its draft.
     if (await isIssued(draft.id)) {
       return draft;
@@ -33,22 +33,22 @@ export async function openDrafts({
     );
     await writeDraftFile(files, directory, savedDraft);
     draftsById.set(draft.id, savedDraft);
-    observer.draftsChanged(list());
+    observer.draftsChanged(listDrafts());
     return savedDraft;
   }
 
-  function forget(id) {
+  function unlistDraft(id) {
     draftsById.delete(id);
-    observer.draftsChanged(list());
+    observer.draftsChanged(listDrafts());
   }
 
-  async function remove(id) {
+  async function removeDraft(id) {
     await removeDraftFile(files, directory, id);
-    forget(id);
+    unlistDraft(id);
   }
 
   async function removeIssued(id) {
-    forget(id);
+    unlistDraft(id);
     // The document is committed, so this must not fail the issue. The next start removes the file.
     await removeDraftFile(files, directory, id).catch(() => {});
   }
@@ -63,12 +63,12 @@ export async function openDrafts({
       draftsById.set(draft.id, draft);
     }
   }
-  observer.draftsChanged(list());
+  observer.draftsChanged(listDrafts());
 
   return {
-    list,
-    save: draft => enqueue(() => save(draft)),
-    remove: id => enqueue(() => remove(id)),
+    list: listDrafts,
+    save: draft => enqueue(() => saveDraft(draft)),
+    remove: id => enqueue(() => removeDraft(id)),
     removeIssued: id => enqueue(() => removeIssued(id)),
     waitUntilIdle: () => enqueue(() => {}),
   };

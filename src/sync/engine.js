@@ -73,7 +73,7 @@ export function createSyncEngine(
         failureCount > 0
           ? getRetryDelay(failureCount, POLL_INTERVAL_MS)
           : POLL_INTERVAL_MS;
-      pollTimer = setTimeout(sync, delayMs);
+      pollTimer = setTimeout(runSyncRound, delayMs);
     }
   }
 
@@ -97,14 +97,14 @@ export function createSyncEngine(
     schedulePoll();
   });
 
-  async function sync() {
+  async function runSyncRound() {
     await Promise.all([uploader.sendAll(), download()]);
   }
 
   /** Ends every backoff, and resolves after one round of uploads and one download. */
   function syncNow() {
     uploader.resetBackoff(null);
-    return sync();
+    return runSyncRound();
   }
 
   /** Takes `{isOnline, isActive}`. Sync resumes at once when the app can be used online. */

@@ -1,4 +1,5 @@
 import { addDays, getLocalDate } from '../domain/deadline';
+import { toPhotoReference } from '../domain/documentContent';
 import { getPhotoOwnerType, isSummons } from '../domain/documentTypes';
 import { createId } from '../domain/id';
 import { createProvisionalNumber } from '../domain/provisionalNumber';
@@ -40,9 +41,7 @@ function createItem(entity, path, input, localMembers) {
 }
 
 function listPhotoReferences(photos) {
-  return photos.length > 0
-    ? photos.map(({ id, sha256, caption }) => ({ id, sha256, caption }))
-    : undefined;
+  return photos.length > 0 ? photos.map(toPhotoReference) : undefined;
 }
 
 export function createPhotoItem(photo, { officer }) {

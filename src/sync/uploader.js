@@ -65,7 +65,7 @@ export function createUploader(context, { canSend, onSynced }) {
   }
 
   /** Resolves once the item is synced or failed; rejects if it has to be sent again. */
-  async function settle(item) {
+  async function settleItem(item) {
     try {
       const send = item.entity === 'photo' ? sendPhoto : sendRecord;
       await saveReply(item, await send(item));
@@ -93,10 +93,10 @@ export function createUploader(context, { canSend, onSynced }) {
     observer.uploadDeferred({ id, problem, retryAt: clock.now() + delayMs });
   }
 
-  async function attempt(item) {
+  async function attemptUpload(item) {
     observer.uploadStarted(item.id);
     try {
-      await settle(item);
+      await settleItem(item);
       failureCountsById.delete(item.id);
       observer.uploadSettled(item.id);
       observer.dataChanged(['Outbox', 'Record']);
@@ -105,7 +105,7 @@ export function createUploader(context, { canSend, onSynced }) {
     }
   }
 
-  async function drain(isPhoto) {
+  async function drainQueue(isPhoto) {
     while (canSend()) {
       const item = await findSendableItem(database, {
         isPhoto,
@@ -114,7 +114,7 @@ export function createUploader(context, { canSend, onSynced }) {
       if (!item) {
         return;
       }
-      await attempt(item);
+      await attemptUpload(item);
       if (!isPhoto) {
         sendPhotos();
       }
@@ -124,10 +124,10 @@ export function createUploader(context, { canSend, onSynced }) {
   // If the outbox cannot be read, the next poll tries again.
   const reportProblem = error => observer.syncFailed(toProblem(error));
   const sendRecords = createCoalescedTask(() =>
-    drain(false).catch(reportProblem),
+    drainQueue(false).catch(reportProblem),
   );
   const sendPhotos = createCoalescedTask(() =>
-    drain(true).catch(reportProblem),
+    drainQueue(true).catch(reportProblem),
   );
 
   /** Resolves when every item has been sent, is backing off, or waits for another. Never rejects. */

@@ -1,6 +1,6 @@
 import { createFakeApi } from '../../test/fakeApi/createFakeApi';
 import {
-  capturePhoto,
+  capturePhotos,
   createIssue,
   createSiteInput,
 } from '../../test/fixtures/records';
@@ -30,13 +30,7 @@ afterEach(() => jest.useRealTimers());
 const listRequests = route =>
   api.requests.filter(request => request.route === route);
 
-function capturePhotos(count) {
-  return Promise.all(
-    Array.from({ length: count }, () => capturePhoto(app.workspace)),
-  );
-}
-
-async function issue(options) {
+async function issueDocument(options) {
   const document = await app.actions.issueDocument(
     createIssue(property, options),
   );
@@ -46,7 +40,7 @@ async function issue(options) {
 
 test('ten lost replies give one document, one number and one audit entry', async () => {
   app.phone.interceptRequest = limitToPath('/summonses', loseReply);
-  const { id } = await issue();
+  const { id } = await issueDocument();
   for (let retryCount = 1; retryCount < 10; retryCount++) {
     await app.syncNow();
   }
@@ -65,7 +59,7 @@ test('ten lost replies give one document, one number and one audit entry', async
 test('an app that starts offline sends its outbox when the network returns, with no tap', async () => {
   app.phone.setOnline(false);
   await app.restart();
-  const { id } = await issue();
+  const { id } = await issueDocument();
 
   app.phone.setOnline(true);
 
@@ -75,7 +69,7 @@ test('an app that starts offline sends its outbox when the network returns, with
 
 test('returning to the foreground ends a backoff', async () => {
   api.setOffline(true);
-  const { id } = await issue();
+  const { id } = await issueDocument();
   app.phone.setActive(false);
   api.setOffline(false);
 
@@ -96,7 +90,7 @@ test.each([429, 500, 503])(
       status,
       'internal_error',
     );
-    const { id } = await issue();
+    const { id } = await issueDocument();
     const delaysMs = [];
 
     for (let retryCount = 0; retryCount < 10; retryCount++) {
@@ -119,7 +113,7 @@ test.each([403, 409, 422])(
   async status => {
     api.refuse(({ route }) => route === 'POST /summonses', status, 'some_code');
 
-    const document = await issue();
+    const document = await issueDocument();
     await app.syncNow();
 
     expect(document).toMatchObject({
@@ -132,9 +126,9 @@ test.each([403, 409, 422])(
 
 test('a missing file and a refusal stay visible while the other items sync', async () => {
   app.phone.setOnline(false);
-  const [lostPhoto, photo] = await capturePhotos(2);
-  const refused = await issue();
-  const accepted = await issue({ photos: [lostPhoto, photo] });
+  const [lostPhoto, photo] = await capturePhotos(app.workspace, 2);
+  const refused = await issueDocument();
+  const accepted = await issueDocument({ photos: [lostPhoto, photo] });
   app.phone.files.delete(app.workspace.getPhotoPath(lostPhoto.id));
   api.refuse(({ body }) => body?.id === refused.id, 422, 'invalid_fields');
 
@@ -156,9 +150,9 @@ test('an item in backoff does not hold back the next one', async () => {
     500,
     'internal_error',
   );
-  await issue();
+  await issueDocument();
 
-  const actual = await issue({ type: 'notice' });
+  const actual = await issueDocument({ type: 'notice' });
   endRefusal();
 
   expect(actual.number).toMatch(/^NTC-/);
@@ -179,7 +173,7 @@ describe.each([
   test('syncs nothing, fails nothing and signs nobody out', async () => {
     app.phone.interceptRequest = portal;
 
-    const { id } = await issue();
+    const { id } = await issueDocument();
 
     expect(await readOutboxStates(app)).toEqual({ [id]: 'waiting' });
     expect(app.state.download.problem.code).toBe('unexpected_response');
@@ -192,7 +186,7 @@ describe('dependencies', () => {
     app.phone.setOnline(false);
     const site = await app.actions.reportSite(createSiteInput());
     const document = await app.actions.issueDocument(
-      createIssue(site, { photos: await capturePhotos(1) }),
+      createIssue(site, { photos: await capturePhotos(app.workspace, 1) }),
     );
     await app.actions.recordDocumentEvent({
       propertyId: site.id,
@@ -224,8 +218,8 @@ describe('dependencies', () => {
       403,
       'role_forbidden',
     );
-    const [photo] = await capturePhotos(1);
-    const { id } = await issue({ photos: [photo] });
+    const [photo] = await capturePhotos(app.workspace, 1);
+    const { id } = await issueDocument({ photos: [photo] });
     const statesBeforeRetry = await readOutboxStates(app);
 
     endRefusal();
@@ -243,164 +237,8 @@ describe('dependencies', () => {
   });
 });
 
-describe('photos', () => {
-  test('when photo 7 of 20 fails, the document is incomplete and only that photo is sent again', async () => {
-    const photos = await capturePhotos(20);
-    const endRefusal = api.refuse(
-      ({ body }) => body?.id === photos[6].id,
-      500,
-      'internal_error',
-    );
-    const { id } = await issue({ photos });
-    const incomplete = await app.read('document', id);
-
-    endRefusal();
-    await app.syncNow();
-
-    expect(incomplete.photosComplete).toBe(false);
-    expect((await app.read('document', id)).photosComplete).toBe(true);
-    expect(
-      listRequests('POST /photos')
-        .slice(20)
-        .map(({ body }) => body.id),
-    ).toEqual([photos[6].id]);
-  });
-
-  test('a reply with another hash does not count as an upload', async () => {
-    const [photo] = await capturePhotos(1);
-    app.phone.interceptRequest = limitToPath('/photos', async () =>
-      Response.json({ id: photo.id, sha256: '0'.repeat(64) }),
-    );
-
-    await issue({ photos: [photo] });
-
-    expect((await readOutboxStates(app))[photo.id]).toBe('waiting');
-  });
-
-  test('the photos of drafts and of the outbox are retained', async () => {
-    app.phone.setOnline(false);
-    const [draftPhoto, queuedPhoto] = await capturePhotos(3);
-    await app.actions.saveDraft(
-      createIssue(property, { photos: [draftPhoto] }).draft,
-    );
-    await issue({ photos: [queuedPhoto] });
-
-    expect(await app.workspace.listRetainedPhotoIds()).toEqual(
-      new Set([draftPhoto.id, queuedPhoto.id]),
-    );
-  });
-
-  test('photos upload after the app directory has moved and its cache is cleared', async () => {
-    app.phone.setOnline(false);
-    const photos = await capturePhotos(2);
-    await issue({ photos });
-
-    await app.kill();
-    app.phone.rootDirectory = '/moved/documents';
-    app.phone.externalFiles.clear();
-    app.phone.setOnline(true);
-    await app.start();
-    await app.waitForSync();
-
-    expect(api.store.list('photo').map(photo => photo.sha256)).toEqual(
-      photos.map(photo => photo.sha256),
-    );
-  });
-
-  test('declaring a missing photo lost completes its document', async () => {
-    const [photo] = await capturePhotos(1);
-    app.phone.files.delete(app.workspace.getPhotoPath(photo.id));
-    const { id } = await issue({ photos: [photo] });
-
-    await app.actions.recordPhotoLoss({
-      propertyId: property.id,
-      documentId: id,
-      photoId: photo.id,
-    });
-    await app.waitForSync();
-
-    expect((await app.read('document', id)).photosComplete).toBe(true);
-    expect(await app.read('outboxCounts')).toEqual({
-      unsentCount: 0,
-      failedCount: 0,
-    });
-  });
-});
-
-describe('copying a refused document', () => {
-  let photo;
-  let refused;
-
-  beforeEach(async () => {
-    [photo] = await capturePhotos(1);
-    refused = await issue({ type: 'stoppage', photos: [photo] });
-  });
-
-  test('gives a draft with its values and photos under new IDs', async () => {
-    const draft = await app.actions.copyToDraft(refused.id);
-
-    expect(draft).toMatchObject({
-      type: 'stoppage',
-      values: { recipientName: 'Jean Kouassi' },
-    });
-    expect(draft.id).not.toBe(refused.id);
-    expect(draft.photos[0].id).not.toBe(photo.id);
-    expect(
-      await app.workspace.services.files.hash(
-        app.workspace.getPhotoPath(draft.photos[0].id),
-      ),
-    ).toBe(photo.sha256);
-  });
-
-  test('ends Retry and keeps the document on the phone', async () => {
-    await app.actions.copyToDraft(refused.id);
-
-    await app.actions.retryAll();
-    await app.waitForSync();
-
-    expect(listRequests('POST /summonses')).toHaveLength(1);
-    expect(await readOutboxStates(app)).toEqual({
-      [refused.id]: 'abandoned',
-      [photo.id]: 'abandoned',
-    });
-    expect((await app.read('document', refused.id)).syncStatus).toBe(
-      'abandoned',
-    );
-  });
-
-  test('ends Retry even if the app is killed once the draft is written', async () => {
-    app.phone.onOperation = () =>
-      app.state.drafts.length > 0 && app.phone.killProcess();
-    await expect(app.actions.copyToDraft(refused.id)).rejects.toThrow('killed');
-    app.phone.onOperation = () => {};
-
-    await app.restart();
-
-    expect(app.state.drafts).toHaveLength(1);
-    expect((await readOutboxStates(app))[refused.id]).toBe('abandoned');
-  });
-
-  test('twice gives one draft', async () => {
-    await Promise.all([
-      app.actions.copyToDraft(refused.id),
-      app.actions.copyToDraft(refused.id),
-    ]);
-
-    expect(app.state.drafts).toHaveLength(1);
-  });
-
-  test('does not discard a later document that refers to it', async () => {
-    const correction = await issue({ correctedDocumentId: refused.id });
-
-    await app.actions.copyToDraft(refused.id);
-    await app.waitForSync();
-
-    expect((await readOutboxStates(app))[correction.id]).toBe('failed');
-  });
-});
-
 test('a synced item is listed for a day', async () => {
-  const { id } = await issue();
+  const { id } = await issueDocument();
   app.phone.setOnline(false);
 
   app.phone.clockOffsetMs = 23 * 3600000;

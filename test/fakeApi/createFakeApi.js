@@ -34,7 +34,7 @@ async function parseRequest(request) {
   };
 }
 
-function delay(delayMs, signal) {
+function waitForLatency(delayMs, signal) {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(resolve, delayMs);
     signal.addEventListener('abort', () => {
@@ -85,7 +85,7 @@ export function createFakeApi({ clock = { now: () => Date.now() } } = {}) {
     });
   }
 
-  function dispatch(request) {
+  function dispatchRequest(request) {
     const {
       handle,
       status = 200,
@@ -111,7 +111,7 @@ export function createFakeApi({ clock = { now: () => Date.now() } } = {}) {
   async function fetch(input, init) {
     const httpRequest = new Request(input, init);
     if (api.latencyMs > 0) {
-      await delay(api.latencyMs, httpRequest.signal);
+      await waitForLatency(api.latencyMs, httpRequest.signal);
     }
     if (isOffline) {
       throw new TypeError('Network request failed');
@@ -119,7 +119,7 @@ export function createFakeApi({ clock = { now: () => Date.now() } } = {}) {
     const request = await parseRequest(httpRequest);
     api.requests.push(request);
     try {
-      return dispatch(request);
+      return dispatchRequest(request);
     } catch (error) {
       if (error instanceof Problem) {
         return createJsonResponse(

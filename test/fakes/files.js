@@ -14,7 +14,7 @@ export function createFakeFileService(disk, { clock, network }) {
     return path;
   }
 
-  function read(path) {
+  function readContent(path) {
     const file = disk.files.get(resolvePath(path));
     if (!file) {
       throw createFileError('not_found', path);
@@ -23,7 +23,7 @@ export function createFakeFileService(disk, { clock, network }) {
   }
 
   /** A write that fails leaves the first half of the bytes, as a real one can. */
-  function write(path, bytes) {
+  function writeContent(path, bytes) {
     const modifiedAt = clock.now();
     disk.files.set(resolvePath(path), {
       bytes: bytes.slice(0, bytes.length / 2),
@@ -41,17 +41,19 @@ export function createFakeFileService(disk, { clock, network }) {
 
   return {
     readText: async path =>
-      new TextDecoder('utf-8', { fatal: true }).decode(read(path)),
+      new TextDecoder('utf-8', { fatal: true }).decode(readContent(path)),
     writeText: async (path, text) =>
-      write(path, new TextEncoder().encode(text)),
-    readBytes: async path => read(path),
-    writeBytes: async (path, bytes) => write(path, bytes),
+      writeContent(path, new TextEncoder().encode(text)),
+    readBytes: async path => readContent(path),
+    writeBytes: async (path, bytes) => writeContent(path, bytes),
     exists: async path => disk.files.has(resolvePath(path)),
-    hash: async path => createHash('sha256').update(read(path)).digest('hex'),
+    hash: async path =>
+      createHash('sha256').update(readContent(path)).digest('hex'),
     getUri: async path => `file://${disk.rootDirectory}/${resolvePath(path)}`,
     createUploadPart: async (path, { name, mimeType }) =>
-      new File([read(path)], name, { type: mimeType }),
-    importFile: async (uri, path) => write(path, disk.externalFiles.get(uri)),
+      new File([readContent(path)], name, { type: mimeType }),
+    importFile: async (uri, path) =>
+      writeContent(path, disk.externalFiles.get(uri)),
 
     async list(directory) {
       return listPaths(resolvePath(directory)).map(path => {
@@ -65,7 +67,7 @@ export function createFakeFileService(disk, { clock, network }) {
     },
 
     async move(fromPath, toPath) {
-      read(fromPath);
+      readContent(fromPath);
       if (disk.files.has(resolvePath(toPath))) {
         throw new Error(`${toPath} exists`);
       }
@@ -86,7 +88,7 @@ export function createFakeFileService(disk, { clock, network }) {
         chunks.push(chunk);
         onProgress();
       }
-      write(path, new Uint8Array(Buffer.concat(chunks)));
+      writeContent(path, new Uint8Array(Buffer.concat(chunks)));
       return {
         status: response.status,
         contentType: response.headers.get('Content-Type'),

@@ -28,7 +28,7 @@ export function createFakePhone(backend) {
         throw new Error('The process was killed');
       }
     };
-    const guard =
+    const wrapOperation =
       operation =>
       async (...args) => {
         checkAlive();
@@ -51,7 +51,7 @@ export function createFakePhone(backend) {
     const clock = { now: () => Date.now() + phone.clockOffsetMs };
     const network = {
       WebSocket: backend.network.WebSocket,
-      fetch: guard(async request => {
+      fetch: wrapOperation(async request => {
         if (!phone.isOnline) {
           throw new TypeError('Network request failed');
         }
@@ -74,15 +74,15 @@ export function createFakePhone(backend) {
       },
       appState: { subscribe: appState.subscribe },
       keychain: {
-        get: guard(key => keychainValues.get(key) ?? null),
-        set: guard((key, value) => keychainValues.set(key, value)),
-        remove: guard(key => keychainValues.delete(key)),
+        get: wrapOperation(key => keychainValues.get(key) ?? null),
+        set: wrapOperation((key, value) => keychainValues.set(key, value)),
+        remove: wrapOperation(key => keychainValues.delete(key)),
       },
       database: createFakeDatabaseService(disk),
       files: createFakeFileService(disk, { clock, network }),
       signInBrowser: {
         redirectUrl: REDIRECT_URL,
-        open: guard(url => {
+        open: wrapOperation(url => {
           phone.browserUrl = url;
         }),
         getInitialUrl: async () => phone.launchUrl,

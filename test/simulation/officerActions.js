@@ -1,7 +1,7 @@
 import { addDays } from '../../src/domain/deadline';
 import { isSummons } from '../../src/domain/documentTypes';
 import {
-  capturePhoto,
+  capturePhotos,
   createIssue,
   createSiteInput,
 } from '../fixtures/records';
@@ -40,19 +40,15 @@ async function pickSummons(context) {
   );
 }
 
-function capturePhotos({ app, random }) {
-  return Promise.all(
-    Array.from({ length: random.pick([0, 0, 0, 1, 3]) }, () =>
-      capturePhoto(app.workspace),
-    ),
-  );
+function captureRandomPhotos({ app, random }) {
+  return capturePhotos(app.workspace, random.pick([0, 0, 0, 1, 3]));
 }
 
-async function issue({ app, random, ledger }, argument) {
-  const tap = () => app.actions.issueDocument(argument);
+async function issueDocument({ app, random, ledger }, argument) {
+  const tapIssue = () => app.actions.issueDocument(argument);
   const issuing = random.isBelow(0.1)
-    ? Promise.all([tap(), tap()]).then(([document]) => document)
-    : tap();
+    ? Promise.all([tapIssue(), tapIssue()]).then(([document]) => document)
+    : tapIssue();
   ledger.addAttemptedDocument(argument.draft.id);
   ledger.addConfirmed(await issuing);
 }
@@ -61,11 +57,11 @@ async function issueNewDocument(context) {
   const { app, role, random } = context;
   const options = {
     type: random.pick(TYPES_BY_ROLE[role]),
-    photos: await capturePhotos(context),
+    photos: await captureRandomPhotos(context),
   };
   const argument = createIssue(await pickProperty(context), options);
   await app.actions.saveDraft(argument.draft);
-  await issue(context, argument);
+  await issueDocument(context, argument);
 }
 
 async function issueLinkedDocument(context) {
@@ -75,7 +71,7 @@ async function issueLinkedDocument(context) {
       summons.type === 'stoppage'
         ? { type: 'lifting', liftedSummonsId: summons.id }
         : { type: summons.type, correctedDocumentId: summons.id };
-    await issue(
+    await issueDocument(
       context,
       createIssue(
         { id: summons.propertyId, address: summons.snapshot.address },
@@ -113,7 +109,7 @@ async function recordOnSummons(context) {
 async function recordVisit(context) {
   const { app, random, ledger } = context;
   const { id: propertyId } = await pickProperty(context);
-  const photos = await capturePhotos(context);
+  const photos = await captureRandomPhotos(context);
   ledger.addConfirmed(
     await app.actions.recordVisit({
       propertyId,
@@ -127,7 +123,7 @@ async function reportSite(context) {
   const { app, random, ledger } = context;
   const input = createSiteInput({
     lat: 43.3 + random.next() / 10,
-    photos: await capturePhotos(context),
+    photos: await captureRandomPhotos(context),
   });
   ledger.addConfirmed(await app.actions.reportSite(input));
 }
@@ -135,7 +131,7 @@ async function reportSite(context) {
 async function requestSignature(context) {
   const argument = createIssue(await pickProperty(context), {
     type: 'signatureRequest',
-    photos: await capturePhotos(context),
+    photos: await captureRandomPhotos(context),
   });
   context.ledger.addConfirmed(
     await context.app.actions.requestSignature(argument),

@@ -107,7 +107,7 @@ async function editRegister(supervisor, random, officerIds) {
 }
 
 /** Ends every fault and syncs until the outbox has nothing left to send. */
-async function settle(context) {
+async function drainOutbox(context) {
   const { app } = context;
   Object.assign(app.phone, {
     interceptRequest: passThrough,
@@ -171,7 +171,7 @@ export async function runSimulation(backend, { seed, actionCount }) {
     ]);
   }
 
-  await forEachPhone(settle);
+  await forEachPhone(drainOutbox);
   await forEachPhone(({ app }) => app.syncNow());
   return { ledger, supervisor, phones: contexts };
 }

@@ -98,7 +98,7 @@ export function createPrinter() {
   let link = null;
   let idleTimer;
 
-  function run(task) {
+  function runPrinterTask(task) {
     return enqueue(task).catch(error => {
       throw new PrinterError(
         error.code ?? 'printer_unreachable',
@@ -121,10 +121,10 @@ export function createPrinter() {
   }
 
   return {
-    list: () => run(listPrinters),
+    list: () => runPrinterTask(listPrinters),
 
     connect: address =>
-      run(async () => {
+      runPrinterTask(async () => {
         takeLink();
         link = await openLink(address);
         idleTimer = setTimeout(closeIdleLink, IDLE_TIMEOUT_MS);
@@ -132,7 +132,7 @@ export function createPrinter() {
 
     /** The second argument, `widthMm`, is already encoded in `bytes`. */
     print: bytes =>
-      run(async () => {
+      runPrinterTask(async () => {
         const openedLink = takeLink();
         if (!openedLink) {
           throw new PrinterError(

@@ -41,7 +41,7 @@ function createImportRules(forbiddenDirectories) {
       message: 'Import phone-only libraries in src/native/ and use `services`.',
     },
     {
-      regex: `^(\\.\\.?/)+(${directories.join('|')})/`,
+      regex: `^(\\.\\.?/)+(${directories.join('|')})(/|$)`,
       message: 'Imports run one way; see LAYERS in eslint.config.js.',
     },
   ];

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { createId } from '../domain/id';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import { useWorkspace } from '../hooks/useWorkspace';
+import { getCacheDirectory } from '../storage/fileCache';
 import { useSheets } from './sheets/useSheets';
 
 /**
@@ -15,7 +16,7 @@ export function useShareDownload() {
   const { isRunning, runTask } = useExclusiveTask();
 
   async function downloadAndShare({ fileName, mimeType, ...request }) {
-    const filePath = `${directory}/transfers/${createId()}`;
+    const filePath = `${getCacheDirectory(directory)}/${createId()}.share`;
     try {
       await client.download({ ...request, filePath, contentType: mimeType });
       await services.share.shareFile({ path: filePath, mimeType, fileName });

@@ -19,6 +19,11 @@ export function isFollowUpOpen(document) {
   );
 }
 
+/** Whether a supervisor has asked for a correction of `document` that does not exist yet. */
+export function isAwaitingCorrection({ review, correctedById }) {
+  return review?.outcome === 'correctionRequested' && !correctedById;
+}
+
 /** Returns `corrected`, `withdrawn` or `lifted` for a document that no longer applies. */
 export function getEndingStatus({ correctedById, followUpStatus }) {
   return correctedById

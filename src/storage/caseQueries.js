@@ -1,4 +1,8 @@
-import { deriveDocumentStatuses, isFollowUpOpen } from '../domain/followUp';
+import {
+  deriveDocumentStatuses,
+  isAwaitingCorrection,
+  isFollowUpOpen,
+} from '../domain/followUp';
 import { deriveRequestStatuses } from '../domain/signatureRequest';
 import { compareText } from '../domain/text';
 import { filterOutdatedHistories, getPermitChanges } from './caseHistories';
@@ -11,6 +15,7 @@ import { groupStatusRecords } from './propertyStatus';
 import {
   getRecord,
   listFollowUpPropertyIds,
+  listOpenComplianceIds,
   listPropertyRecords,
   listSignatureRecords,
 } from './records';
@@ -59,7 +64,7 @@ export async function getDocument(executor, id, today) {
 }
 
 /** Resolves to the open summonses that the officer issued or whose property is assigned to them. */
-export async function listFollowUps(executor, { today, officerId }) {
+async function listOpenSummonses(executor, { today, officerId }) {
   const caseIds = await resolveMergedIds(
     executor,
     await listFollowUpPropertyIds(executor),
@@ -80,6 +85,24 @@ export async function listFollowUps(executor, { today, officerId }) {
     .sort((first, second) =>
       compareText(first.currentDueOn, second.currentDueOn),
     );
+}
+
+async function listReportsToCorrect(executor, { today, officerId }) {
+  const ids = await listOpenComplianceIds(executor);
+  const reports = await Promise.all(
+    ids.map(id => getDocument(executor, id, today)),
+  );
+  return reports.filter(
+    report => report?.officerId === officerId && isAwaitingCorrection(report),
+  );
+}
+
+/** Resolves to the officer's compliance reports that await a correction, then their open summonses. */
+export async function listFollowUps(executor, viewer) {
+  return [
+    ...(await listReportsToCorrect(executor, viewer)),
+    ...(await listOpenSummonses(executor, viewer)),
+  ];
 }
 
 export async function listSignatureRequests(executor) {

@@ -1,5 +1,5 @@
 import { SUMMONS_TYPES } from '../domain/documentTypes';
-import { isFollowUpOpen } from '../domain/followUp';
+import { isAwaitingCorrection, isFollowUpOpen } from '../domain/followUp';
 import { splitSearchWords } from '../domain/text';
 import { selectRows } from './select';
 
@@ -40,7 +40,7 @@ export async function saveRecords(executor, entity, records) {
     record.type,
     record.propertyId,
     record.revision ?? REQUEST_REVISIONS[record.status] ?? 0,
-    isFollowUpOpen(record),
+    isFollowUpOpen(record) || isAwaitingCorrection(record),
     createRecordSearchText(record),
     record,
   ]);
@@ -121,6 +121,15 @@ export async function listFollowUpPropertyIds(executor) {
     SELECT property_id FROM outbox WHERE status = 'pending' AND entity = 'document'`,
   );
   return rows.map(row => row.property_id);
+}
+
+/** Resolves to the IDs of the compliance reports that await a correction on the server. */
+export async function listOpenComplianceIds(executor) {
+  const rows = await selectRows(
+    executor,
+    `SELECT id FROM record INDEXED BY record_open WHERE is_open AND type = 'compliance'`,
+  );
+  return rows.map(row => row.id);
 }
 
 /** Finds documents by any part of their final or provisional number. */

@@ -11,6 +11,7 @@ import {
   openTab,
   signForm,
 } from '../harness/documentSteps';
+import { openIssuedDocument, pressPrint } from '../harness/printerSteps';
 
 test.use({ seed: 'logins' });
 
@@ -127,6 +128,35 @@ test('an attempt keeps only the fields of its method', async ({
   const [actual] = await fetchEvents(server, property);
   expect(actual.method).toBe('nobodyPresent');
   expect(actual).not.toHaveProperty('trackingNumber');
+});
+
+test('the reminder on a printed summons ends once an attempt is recorded', async ({
+  app,
+  server,
+}) => {
+  await openIssuedDocument({ app, server });
+  await pressPrint(app);
+  await app.pressRow('Record how it was served');
+  await app.pressOption('Nobody present');
+
+  await app.press('Record service');
+
+  await expect(app.getButton('Print')).toBeVisible();
+  await expect(app.getText('Record how it was served')).toBeHidden();
+});
+
+test('a summons marked as complied offers no further outcome', async ({
+  app,
+  server,
+}) => {
+  await openNewWarning(app, server);
+  await app.setDevice({ isAirplaneMode: true });
+  await app.pressRow('Mark as complied');
+
+  await app.press('Mark as complied');
+
+  await expect(app.getText('Owner complied')).toBeVisible();
+  await expect(app.getText('Record an outcome')).toBeHidden();
 });
 
 test('a withdrawal needs a reason', async ({ app, server }) => {

@@ -20,6 +20,13 @@ test.beforeEach(async ({ server }) => {
 const listDocuments = async server =>
   (await getCaseHistory(server, property)).documents;
 
+function requestCorrection(server, { id }) {
+  return server.request('supervisor', 'POST', `/compliance/${id}/review`, {
+    outcome: 'correctionRequested',
+    comment: 'Check the drainage.',
+  });
+}
+
 async function switchOfficer(app, login) {
   await app.start();
   await app.waitForSync();
@@ -117,13 +124,31 @@ test("the author of a compliance report sees the supervisor's comment", async ({
   await app.signIn('compliance');
   await openDocument(app, report);
 
-  await server.request(
-    'supervisor',
-    'POST',
-    `/compliance/${report.id}/review`,
-    { outcome: 'correctionRequested', comment: 'Check the drainage.' },
-  );
+  await requestCorrection(server, report);
 
   await app.pressRow(app.t('review:outcomes.correctionRequested'));
   await expect(app.getText('Check the drainage.')).toBeVisible();
+});
+
+test('a report stays in Follow-ups until its requested correction is submitted', async ({
+  app,
+  server,
+}) => {
+  const report = await issueOnServer(server, 'compliance', property, {
+    type: 'compliance',
+  });
+  await requestCorrection(server, report);
+  await app.signIn('compliance');
+  await app.setDevice({ isAirplaneMode: true });
+  await app.pressRow(/^Follow-ups/);
+  await app.pressRow('Correction requested');
+
+  await app.press('Create correction');
+  await signForm(app);
+  await finalizeForm(app, 'submit');
+  await expect(app.getText(/^Submitted as PROV-/)).toBeVisible();
+  await app.goBack();
+  await app.goBack();
+
+  await expect(app.getText('Nothing to follow up')).toBeVisible();
 });

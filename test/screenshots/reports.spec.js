@@ -151,4 +151,7 @@ test('compliance report', async ({ app, capture, server }) => {
   await capture('compliance/reviewed');
   await openTab(app, 'details');
   await capture('compliance/details');
+  await app.start();
+  await app.pressRow(t('home:filters.followUps'));
+  await capture('compliance/to-correct');
 });

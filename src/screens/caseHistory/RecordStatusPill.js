@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components';
 import { isInEffect } from '../../domain/followUp';
+import { REVIEW_OUTCOME_APPEARANCES } from '../review/reviewAppearances';
 import { FOLLOW_UP_APPEARANCES } from './caseAppearances';
 
-/** The most pressing status of a document or event: its sync, then its follow-up, then its state. */
+/** The most pressing status of a document or event: its sync, then its follow-up or review, then its state. */
 export function RecordStatusPill({ record }) {
   const { t } = useTranslation('case');
-  const { syncStatus, followUpStatus, correctedById, state } = record;
+  const { syncStatus, followUpStatus, correctedById, review, state } = record;
 
   if (!isInEffect(record)) {
     return <Pill tone="danger" icon="alert-circle" label={t('sync.refused')} />;
@@ -22,6 +23,14 @@ export function RecordStatusPill({ record }) {
       <Pill
         label={t(`common:followUpStatuses.${status}`)}
         {...FOLLOW_UP_APPEARANCES[status]}
+      />
+    );
+  }
+  if (review) {
+    return (
+      <Pill
+        label={t(`review:outcomes.${review.outcome}`)}
+        {...REVIEW_OUTCOME_APPEARANCES[review.outcome]}
       />
     );
   }

@@ -37,7 +37,7 @@ function EventRow({ subject: event, date, documentNumber }) {
       icon={CASE_EVENT_ICONS[event.type]}
       tone="neutral"
       title={getEventTitle(event)}
-      subtitle={joinDetails(date, documentNumber ?? event.officer.fullName)}
+      subtitle={joinDetails(documentNumber ?? event.officer.fullName, date)}
       accessory={<RecordStatusPill record={event} />}
       hasChevron={false}
       onPress={() =>
@@ -58,7 +58,7 @@ function PhotosRow({ subject: photos, date }) {
       icon="camera-outline"
       tone="neutral"
       title={t('history.photosAdded', { count: photos.length })}
-      subtitle={joinDetails(date, photos[0].officer.fullName)}
+      subtitle={joinDetails(photos[0].officer.fullName, date)}
       hasChevron={false}
       onPress={() => openPhotoViewer(photos, photos[0])}
     />

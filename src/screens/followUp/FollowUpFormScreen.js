@@ -1,23 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  DateField,
-  FormScreen,
-  showToast,
-  TextField,
-  useSaveFailure,
-  useUnsavedChangesGuard,
-} from '../../components';
+import { Banner, DateField, FormScreen, TextField } from '../../components';
 import { addDays } from '../../domain/deadline';
 import { getDisplayNumber } from '../../domain/documentTypes';
-import { createId } from '../../domain/id';
-import { omitBlankValues } from '../../domain/validation';
 import { useActions } from '../../hooks/useActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CASE_EVENT_ICONS } from '../caseHistory/caseAppearances';
+import { useEventForm } from '../caseHistory/useEventForm';
 import { DocumentLoader } from '../document/DocumentLoader';
 
 const TYPES_WITH_REASON = ['extended', 'withdrawn'];
@@ -45,39 +33,26 @@ function NewDeadlineField({ currentDueOn }) {
 
 function FollowUpForm({ summons, type }) {
   const { t } = useTranslation('case');
-  const navigation = useNavigation();
   const { recordFollowUp } = useActions();
-  const [id] = useState(createId);
-  const form = useForm({ defaultValues: { dueOn: null, note: '' } });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
-  const showSaveFailure = useSaveFailure(form);
-  const needsReason = TYPES_WITH_REASON.includes(type);
-
-  async function saveFollowUp(values) {
-    try {
-      await recordFollowUp({
-        id,
+  const formProps = useEventForm({
+    defaultValues: { dueOn: null, note: '' },
+    commit: input =>
+      recordFollowUp({
+        ...input,
         type,
         propertyId: summons.propertyId,
         documentId: summons.id,
-        ...omitBlankValues(values),
-      });
-    } catch (error) {
-      await showSaveFailure(error);
-      return;
-    }
-    showToast(t('followUp.recorded'));
-    allowLeaving();
-    navigation.goBack();
-  }
+      }),
+    successMessage: t('followUp.recorded'),
+  });
+  const needsReason = TYPES_WITH_REASON.includes(type);
 
   return (
     <FormScreen
-      form={form}
+      {...formProps}
       schema="FollowUpInput"
       title={getDisplayNumber(summons)}
       submitLabel={t(`followUp.actions.${type}.label`)}
-      onSubmit={saveFollowUp}
     >
       <Banner
         icon={CASE_EVENT_ICONS[type]}

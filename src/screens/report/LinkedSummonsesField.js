@@ -19,6 +19,13 @@ export function LinkedSummonsesField({ propertyId }) {
       (isInEffect(document) || linkedIds.includes(document.id)),
   );
 
+  function getStatusName(summons) {
+    if (!isInEffect(summons)) {
+      return t('case:sync.refused');
+    }
+    return t(`common:followUpStatuses.${summons.followUpStatus}`);
+  }
+
   function getHint() {
     if (history && !history.isCurrent) {
       return t('summonsesIncomplete');
@@ -38,6 +45,7 @@ export function LinkedSummonsesField({ propertyId }) {
         description: joinDetails(
           t(`common:documentTypes.${summons.type}`),
           formatDate(summons.issuedAt),
+          getStatusName(summons),
         ),
       }))}
     />

@@ -1,51 +1,31 @@
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  FormScreen,
-  showToast,
-  TextField,
-  useSaveFailure,
-  useUnsavedChangesGuard,
-} from '../../components';
-import { createId } from '../../domain/id';
+import { FormScreen, TextField } from '../../components';
 import { useActions } from '../../hooks/useActions';
+import { useEventForm } from '../caseHistory/useEventForm';
 
 /** Route params: `requestId`, `propertyId` and `authorName`. */
-export function ReturnRequestScreen({ navigation, route }) {
+export function ReturnRequestScreen({ route }) {
   const { requestId, propertyId, authorName } = route.params;
   const { t } = useTranslation('report');
-  const actions = useActions();
-  const [id] = useState(createId);
-  const form = useForm({ defaultValues: { note: '' } });
-  const showSaveFailure = useSaveFailure(form);
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
-
-  async function returnRequest({ note }) {
-    try {
-      await actions.returnSignatureRequest({
-        id,
+  const { returnSignatureRequest } = useActions();
+  const formProps = useEventForm({
+    defaultValues: { note: '' },
+    commit: input =>
+      returnSignatureRequest({
+        ...input,
         propertyId,
         signatureRequestId: requestId,
-        note: note.trim(),
-      });
-    } catch (error) {
-      await showSaveFailure(error);
-      return;
-    }
-    showToast(t('return.done'));
-    allowLeaving();
-    navigation.goBack();
-  }
+      }),
+    successMessage: t('return.done'),
+  });
 
   return (
     <FormScreen
-      form={form}
+      {...formProps}
       schema="SignatureReturnInput"
       title={t('return.title')}
       submitLabel={t('return.submit')}
       submitIcon="arrow-undo-outline"
-      onSubmit={returnRequest}
     >
       <TextField
         name="note"

@@ -2,9 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, List, Screen, showToast, useSheets } from '../../components';
-import { OnlineOnlyBanner } from '../../components/OnlineOnlyBanner';
-import { SearchHeader } from '../../components/SearchHeader';
+import {
+  AppText,
+  List,
+  OnlineOnlyBanner,
+  Screen,
+  SearchHeader,
+  showToast,
+  useSheets,
+} from '../../components';
 import {
   useNearbyPropertiesQuery,
   useSearchQuery,

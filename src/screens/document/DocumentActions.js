@@ -82,7 +82,8 @@ const styles = StyleSheet.create({
   },
   action: { flexShrink: 1 },
   stackedAction: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'column',
     justifyContent: 'flex-start',
     gap: 0,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Banner, Pill, PillRow } from '../../components';
+import { AppText, Banner, Pill } from '../../components';
 import { isInEffect } from '../../domain/followUp';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme';
@@ -17,11 +17,23 @@ const STATE_APPEARANCES = {
 // A corrected document has a banner of its own.
 const REVOKING_STATUSES = ['withdrawn', 'lifted'];
 
+function StatusPill({ document: { state, followUpStatus } }) {
+  const { t } = useTranslation();
+  return REVOKING_STATUSES.includes(followUpStatus) ? (
+    <Pill
+      label={t(`followUpStatuses.${followUpStatus}`)}
+      {...FOLLOW_UP_APPEARANCES[followUpStatus]}
+    />
+  ) : (
+    <Pill label={t(`documentStates.${state}`)} {...STATE_APPEARANCES[state]} />
+  );
+}
+
 /** An issued document's number and state, or why it has no final number. */
 export function DocumentHeading({ document }) {
   const { t } = useTranslation('document');
   const isOnline = useIsOnline();
-  const { number, provisionalNumber, state, type, followUpStatus } = document;
+  const { number, provisionalNumber, type } = document;
 
   if (!isInEffect(document)) {
     return (
@@ -52,18 +64,7 @@ export function DocumentHeading({ document }) {
       <AppText role="heading" variant="pageTitle" selectable>
         {number}
       </AppText>
-      <PillRow>
-        <Pill
-          label={t(`common:documentStates.${state}`)}
-          {...STATE_APPEARANCES[state]}
-        />
-        {REVOKING_STATUSES.includes(followUpStatus) && (
-          <Pill
-            label={t(`common:followUpStatuses.${followUpStatus}`)}
-            {...FOLLOW_UP_APPEARANCES[followUpStatus]}
-          />
-        )}
-      </PillRow>
+      <StatusPill document={document} />
     </View>
   );
 }

@@ -46,6 +46,9 @@ function SummonsForm({ property, draft, sourceDocument, initialValues }) {
           createEscalationValues(sourceDocument, permissions))),
     },
   });
+  // A role that issues no summons can still read its earlier draft.
+  const shownTypes =
+    issuableTypes.length > 0 ? issuableTypes : [form.getValues('type')];
 
   // A draft or an earlier summons can name a reason that the settings no longer have.
   const listCurrentReasons = reasons =>
@@ -70,7 +73,7 @@ function SummonsForm({ property, draft, sourceDocument, initialValues }) {
         name="type"
         label={t('type')}
         icon="megaphone-outline"
-        options={issuableTypes.map(type => ({
+        options={shownTypes.map(type => ({
           value: type,
           label: t(`common:documentTypes.${type}`),
         }))}

@@ -66,7 +66,7 @@ result.then(
 await Promise.all([
   waitUntilReady(`${serverUrl}/readyz`),
   waitUntilReady(
-    `${previewUrl}/dev/index.web.bundle?platform=web&dev=true&lazy=false`,
+    `${previewUrl}/dev/index.preview.bundle?platform=web&dev=true&lazy=false`,
   ),
 ]);
 printInstructions();

@@ -13,7 +13,7 @@ async function buildPreviewBundle(bundlePath) {
   const config = await loadConfig({ config: METRO_CONFIG_PATH });
   // A development bundle, so that React's warnings reach the console.
   await runBuild(config, {
-    entry: 'dev/index.web.js',
+    entry: 'dev/index.preview.js',
     platform: 'web',
     dev: true,
     minify: false,

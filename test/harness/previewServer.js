@@ -5,7 +5,7 @@ import { createPreviewMiddleware } from '../../dev/preview/createPreviewMiddlewa
 /** Serves the preview on a free port, with the bundle of the global setup in place of Metro. */
 export async function startPreviewServer(serverUrl) {
   const server = createPreviewMiddleware(serverUrl)
-    .use('/dev/index.web.bundle', (request, response) => {
+    .use('/dev/index.preview.bundle', (request, response) => {
       response.writeHead(200, {
         'Content-Type': 'text/javascript; charset=utf-8',
         'Cache-Control': 'max-age=3600',

@@ -39,7 +39,7 @@
     </script>
     <script
       defer
-      src="/dev/index.web.bundle?platform=web&dev=true&lazy=false"
+      src="/dev/index.preview.bundle?platform=web&dev=true&lazy=false"
     ></script>
   </head>
   <body>

@@ -2,6 +2,7 @@ package property
 
 import (
 	"context"
+	"regexp"
 	"strings"
 
 	"github.com/google/uuid"
@@ -12,6 +13,8 @@ import (
 	"aplomb/server/internal/openapi"
 )
 
+var singleLetterPattern = regexp.MustCompile(`^\s*\pL\s*$`)
+
 type listPosition struct {
 	Address string    `json:"address"`
 	ID      uuid.UUID `json:"id"`
@@ -21,11 +24,6 @@ type listPosition struct {
 func (s *Service) ListProperties(ctx context.Context, actor officer.Actor, params openapi.ListPropertiesParams) (openapi.PropertyList, error) {
 	tx := s.db.WithContext(ctx)
 	query := applyFilters(tx.Model(&Property{}), actor, params)
-	if params.Q != nil && strings.TrimSpace(*params.Q) != "" {
-		// OFFSET 0 makes PostgreSQL find the matches before it sorts. Otherwise it may test each property in
-		// address order, and reads nearly all of them before it reaches a house number that starts with 9.
-		query = tx.Table("(? OFFSET 0) AS matches", query.Where("search_vector @@ build_search_query(?)", *params.Q))
-	}
 	if params.Cursor != nil {
 		position, err := database.DecodeCursor[listPosition](*params.Cursor)
 		if err != nil {
@@ -34,6 +32,9 @@ func (s *Service) ListProperties(ctx context.Context, actor officer.Actor, param
 		query = query.Where("(address, id) > (?, ?)", position.Address, position.ID)
 	}
 	limit := *params.Limit
+	if params.Q != nil && strings.TrimSpace(*params.Q) != "" {
+		query = applySearch(tx, query, *params.Q, limit+1)
+	}
 	var rows []Property
 	if err := query.Order("address, id").Limit(limit + 1).Find(&rows).Error; err != nil {
 		return openapi.PropertyList{}, err
@@ -51,6 +52,18 @@ func (s *Service) ListProperties(ctx context.Context, actor officer.Actor, param
 	var err error
 	page.Items, err = attachPermits(tx, rows)
 	return page, err
+}
+
+// applySearch narrows query to the matches of text, of which the caller reads the first rowCount by address.
+func applySearch(tx, query *gorm.DB, text string, rowCount int) *gorm.DB {
+	if singleLetterPattern.MatchString(text) {
+		// One letter can match half of the register, and a scan in address order then fills the page at once.
+		return query.Where("search_vector @@ build_search_query(?)", text)
+	}
+	// Such a scan would read nearly every property before it reached a house number that starts with 9. The
+	// subquery for the text and OFFSET 0 make PostgreSQL take the matches from the search index and sort them.
+	matches := query.Select("id", "address").Where("search_vector @@ (SELECT build_search_query(?))", text)
+	return tx.Where("id IN (SELECT id FROM (? OFFSET 0) AS matches ORDER BY address, id LIMIT ?)", matches, rowCount)
 }
 
 func applyFilters(query *gorm.DB, actor officer.Actor, params openapi.ListPropertiesParams) *gorm.DB {

@@ -79,6 +79,17 @@ func TestPagesHoldEachPropertyOnceWhenAddressesAreEqual(t *testing.T) {
 	assert.ElementsMatch(t, expected, listPropertyIDs(server.Control, "limit=2"))
 }
 
+func TestSearchPagesHoldTheMatchesByAddress(t *testing.T) {
+	server := apitest.NewServer(t)
+	addPropertyAt(server, "5 Quarry Close", "1")
+	third, first := addPropertyAt(server, "9 Harbour Road", "2"), addPropertyAt(server, "4 Harbour Road", "3")
+	second, fourth := addPropertyAt(server, "7 Harbour Road", "4"), addPropertyAt(server, "Harbour Office", "5")
+
+	for _, text := range []string{"h", "harbour"} {
+		assert.Equal(t, []uuid.UUID{first, second, third, fourth}, listPropertyIDs(server.Control, "limit=2&q="+text), text)
+	}
+}
+
 func TestEachFilterSelectsItsProperties(t *testing.T) {
 	server := apitest.NewServer(t)
 	officerID := server.Control.Officer.ID

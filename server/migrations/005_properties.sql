@@ -2,12 +2,11 @@
 CREATE EXTENSION IF NOT EXISTS unaccent;
 
 -- The next two functions run for every imported row, and are four times faster in PL/pgSQL than as SQL functions
--- that cannot be inlined. They fix their search_path, because pg_restore calls them with an empty one.
+-- that cannot be inlined. The second fixes the search_path for both, because pg_restore calls it with an empty one.
 
 -- Lowercase, unaccented words separated by single spaces.
 -- +goose StatementBegin
-CREATE FUNCTION normalize_search_text(value text) RETURNS text LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
-SET search_path FROM CURRENT AS $$
+CREATE FUNCTION normalize_search_text(value text) RETURNS text LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 BEGIN
   RETURN btrim(regexp_replace(lower(unaccent('unaccent', value) COLLATE "default"), '[[:space:][:punct:]]+', ' ', 'g'));
 END

@@ -80,11 +80,19 @@ func (s *Store) Put(ctx context.Context, key, contentType string, data []byte) e
 	})
 	if response, ok := errors.AsType[*awshttp.ResponseError](err); ok && response.HTTPStatusCode() == http.StatusPreconditionFailed {
 		err = ErrExists
+	} else if err != nil && s.hasObject(ctx, key) {
+		// A server that refuses a large body without reading it resets the connection, and its 412 is lost.
+		err = ErrExists
 	}
 	if err != nil {
 		return fmt.Errorf("put object %s: %w", key, err)
 	}
 	return nil
+}
+
+func (s *Store) hasObject(ctx context.Context, key string) bool {
+	_, err := s.client.HeadObject(ctx, &s3.HeadObjectInput{Bucket: &s.bucket, Key: &key})
+	return err == nil
 }
 
 // Open returns the object's content and its size in bytes, or ErrNotFound. The caller closes the reader.

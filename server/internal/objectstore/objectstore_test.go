@@ -35,6 +35,17 @@ func TestSecondPutLeavesTheFirstObject(t *testing.T) {
 	assert.Equal(t, "first", string(actual))
 }
 
+func TestSecondPutOfALargeObjectIsErrExists(t *testing.T) {
+	t.Setenv("AWS_MAX_ATTEMPTS", "1")
+	store, data := newStore(t), make([]byte, 14<<20)
+	require.NoError(t, store.Put(t.Context(), "key", "text/csv", data))
+
+	// The connection is reset before the 412 arrives in only some of the attempts.
+	for range 8 {
+		require.ErrorIs(t, store.Put(t.Context(), "key", "text/csv", data), objectstore.ErrExists)
+	}
+}
+
 func TestMissingObjectIsErrNotFound(t *testing.T) {
 	_, err := newStore(t).Get(t.Context(), "missing")
 

@@ -11,6 +11,7 @@ import {
   useSheets,
 } from '../../components';
 import { matchesSearch } from '../../domain/matchesSearch';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useOfficersQuery, useZonesQuery } from '../../store/listQueries';
 import { useAssignmentActions } from './useAssignmentActions';
@@ -58,10 +59,11 @@ function ZoneCard({ zone, officers, onPress }) {
   );
 }
 
-export function AssignmentsScreen() {
+export function AssignmentsScreen({ navigation }) {
   const { t } = useTranslation('officer');
   const sheets = useSheets();
   const query = useZonesQuery();
+  useRefetchOnFocus(query);
   const { data: officers = [] } = useOfficersQuery();
   const [searchText, setSearchText] = useState('');
   const { changeZone, chooseAndTransfer } = useAssignmentActions();
@@ -117,6 +119,10 @@ export function AssignmentsScreen() {
           icon: 'map-outline',
           title: t('assignments.emptyTitle'),
           message: t('assignments.emptyMessage'),
+          action: {
+            label: t('import:title'),
+            onPress: () => navigation.navigate('RegisterImport'),
+          },
         }}
         renderItem={zone => (
           <ZoneCard

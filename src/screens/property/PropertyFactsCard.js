@@ -87,6 +87,7 @@ export function PropertyFactsCard({ property }) {
         </View>
       )}
       <RowGroup>
+        {surfaceM2 === undefined && <DetailRow label={t('fields.surfaceM2')} />}
         <DetailRow label={t('fields.ownerName')} value={property.ownerName} />
         {Boolean(ownerPhone) && (
           <DetailRow

@@ -1,5 +1,6 @@
 import { v5 } from 'uuid';
 import { createDocumentContent, pickFields } from './documentContent';
+import { isInEffect } from './followUp';
 
 /**
  * Returns the ID of the draft that a returned request becomes, and so of the request that replaces
@@ -43,4 +44,26 @@ export function createSignedReport(request, { id, signatureUrl }) {
     signatureUrl,
   };
   return { draft, content };
+}
+
+/** Applies the reports that sign `requests`, and the events that return them, ahead of the server. */
+export function deriveRequestStatuses(requests, documents, events) {
+  return requests.map(request => {
+    const isAnswer = record =>
+      record.signatureRequestId === request.id && isInEffect(record);
+    const report = documents.find(isAnswer);
+    if (report) {
+      return { ...request, status: 'signed', documentId: report.id };
+    }
+    const event = events.find(isAnswer);
+    if (event && request.status === 'pending') {
+      return {
+        ...request,
+        status: 'returned',
+        returnedBy: event.officer,
+        returnComment: event.note,
+      };
+    }
+    return request;
+  });
 }

@@ -3,7 +3,7 @@ import {
   isAwaitingCorrection,
   isFollowUpOpen,
 } from '../domain/followUp';
-import { deriveRequestStatuses } from '../domain/signatureRequest';
+import { deriveRequestStatuses } from '../domain/signatureRequests';
 import { compareText } from '../domain/text';
 import { filterOutdatedHistories, getPermitChanges } from './caseHistories';
 import {

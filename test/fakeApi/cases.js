@@ -2,7 +2,7 @@ import {
   deriveDocumentStatuses,
   isStoppageInForce,
 } from '../../src/domain/followUp';
-import { deriveRequestStatuses } from '../../src/domain/signatureRequest';
+import { deriveRequestStatuses } from '../../src/domain/signatureRequests';
 import { touchHistory } from './register';
 
 export function createReceipt(store, { id, fullName, badgeNo, role }) {

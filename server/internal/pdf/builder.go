@@ -132,7 +132,8 @@ func (b *builder) setFooter(reference string) {
 		pageLabel := fmt.Sprintf(b.messages.pageOfTotal, page.PageIndex+1, page.TotalPages)
 		table := newTable(contentWidth-90, 90)
 		row := table.AddRow()
-		padding := layout.Padding{Top: 10}
+		// folio places the first line of a paragraph even where it does not fit, so leave room for one.
+		padding := layout.Padding{Top: 24}
 		addCell(row, b.newLine(reference, smallStyle)).SetPaddingSides(padding)
 		addCell(row, b.newLine(pageLabel, smallStyle).SetAlign(layout.AlignRight)).SetPaddingSides(padding)
 		return table

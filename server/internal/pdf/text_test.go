@@ -2,10 +2,13 @@ package pdf
 
 import (
 	"fmt"
+	"regexp"
+	"strconv"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 	"golang.org/x/text/unicode/norm"
 
 	"aplomb/server/internal/openapi"
@@ -106,4 +109,25 @@ func TestLongCaptionsOfMissingGlyphsAreComplete(t *testing.T) {
 	actual := strings.ReplaceAll(renderText(t, input), " ", "")
 
 	assert.Equal(t, photoCount*maxCaptionLength, strings.Count(actual, "[U+674E]"))
+}
+
+func TestTextStaysAboveTheFooter(t *testing.T) {
+	const footerTop = 796.0
+	input := newDocumentInput(openapi.DocumentTypeCompliance)
+	for index := range 200 {
+		text := generateLongText("body")[:9+index*37%290]
+		input.Document.Items = append(input.Document.Items, openapi.ChecklistItem{Label: text, Note: text})
+	}
+
+	wordBoxes := runPoppler(t, renderDocument(t, input), "pdftotext", "-bbox", "-", "-")
+
+	matches := regexp.MustCompile(`yMax="([0-9.]+)">body`).FindAllStringSubmatch(wordBoxes, -1)
+	require.NotEmpty(t, matches)
+	var lowestEdge float64
+	for _, match := range matches {
+		bottomEdge, err := strconv.ParseFloat(match[1], 64)
+		require.NoError(t, err)
+		lowestEdge = max(lowestEdge, bottomEdge)
+	}
+	assert.Less(t, lowestEdge, footerTop)
 }

@@ -23,9 +23,7 @@ function getSyncState({
   if (isUploading || (isCatchingUp && !download.problem)) {
     return 'syncing';
   }
-  return unsentCount > 0 || download.problem
-    ? 'waiting'
-    : 'synced';
+  return unsentCount > 0 || download.problem ? 'waiting' : 'synced';
 }
 
 export function useSyncStatus() {
